@@ -1,0 +1,69 @@
+import { runTransaction, type SqlConnection } from './connection';
+import { applyMigrations } from './migrate';
+import type { RecordKind } from '@/domain/records';
+
+/** The tables that live queries observe. `dailyTotal` changes only with `entry`. */
+export type TableName = RecordKind | 'account' | 'syncCursor';
+
+export type CommitListener = (changedTables: readonly TableName[]) => void;
+
+type Operation<Result> = (sql: SqlConnection) => Promise<Result>;
+
+export interface DatabaseEnvironment {
+  getCurrentTime: () => Date;
+  generateId: () => string;
+}
+
+/**
+ * The app's SQLite database. Reads and writes share one FIFO queue, because overlapping statements
+ * crash expo-sqlite on Android. An operation must not await `read` or `write`: that deadlocks.
+ */
+export interface Database extends DatabaseEnvironment {
+  read<Result>(operation: Operation<Result>): Promise<Result>;
+  /** Runs `operation` in a transaction, and resolves once it is durably committed. */
+  write<Result>(changedTables: readonly TableName[], operation: Operation<Result>): Promise<Result>;
+  /** Calls `listener` after each commit. Returns the function that unsubscribes it. */
+  subscribeToCommits(listener: CommitListener): () => void;
+}
+
+// synchronous = FULL syncs the log on each commit, so a confirmed save survives a power loss.
+// A negative cache_size is in KiB: 64 MiB holds 100,000 entries with their indexes.
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -65536;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA foreign_keys = ON;
+`;
+
+/** Configures and migrates `connection`. After a failure, it can be called again to retry. */
+export async function initializeDatabase(
+  connection: SqlConnection,
+  environment: DatabaseEnvironment,
+): Promise<Database> {
+  await connection.runScript(CONNECTION_SETTINGS);
+  await applyMigrations(connection);
+
+  const listeners = new Set<CommitListener>();
+  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  function enqueueOperation<Result>(operation: Operation<Result>): Promise<Result> {
+    const result = lastOperation.then(() => operation(connection));
+    lastOperation = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    ...environment,
+    read: enqueueOperation,
+    async write(changedTables, operation) {
+      const result = await enqueueOperation((sql) => runTransaction(sql, operation));
+      listeners.forEach((listener) => listener(changedTables));
+      return result;
+    },
+    subscribeToCommits(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
