@@ -1,8 +1,9 @@
 import { runTransaction, selectSingleRow, type SqlConnection } from './connection';
 import { CREATE_RECORD_TABLES } from './migrations/001-records';
+import { CREATE_SYNC_TABLES } from './migrations/002-sync';
 
 /** Append only: a released migration is never edited. Index + 1 is the schema version. */
-const MIGRATIONS: readonly string[] = [CREATE_RECORD_TABLES];
+const MIGRATIONS: readonly string[] = [CREATE_RECORD_TABLES, CREATE_SYNC_TABLES];
 
 /** Applies each pending migration in one transaction with its `user_version`. */
 export async function applyMigrations(

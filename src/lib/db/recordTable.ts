@@ -17,6 +17,11 @@ export function listRecordColumns(kind: RecordKind): string[] {
   return [...METADATA_COLUMNS, ...listFieldNames(kind)];
 }
 
+/** The record's columns, followed by `searchText` where the table has it. */
+export function listStoredColumns(kind: RecordKind): string[] {
+  return [...listRecordColumns(kind), ...(kind in SEARCHABLE_FIELDS ? ['searchText'] : [])];
+}
+
 /** Returns the record with `id`, soft-deleted or not. */
 export function findRecord<Kind extends RecordKind>(
   sql: SqlConnection,
@@ -40,7 +45,7 @@ export async function upsertRecords<Kind extends RecordKind>(
 ): Promise<void> {
   const recordColumns = listRecordColumns(kind);
   const searchableFields = SEARCHABLE_FIELDS[kind];
-  const columns = searchableFields ? [...recordColumns, 'searchText'] : recordColumns;
+  const columns = listStoredColumns(kind);
 
   const valueRows = (records as readonly Record<string, SqlValue>[]).map((record) => {
     const values = recordColumns.map((column) => record[column]);
@@ -61,11 +66,11 @@ export async function upsertRecords<Kind extends RecordKind>(
   );
 }
 
-/** Returns the SQL condition for the rows of `kind` that belong to the business `$businessId`. */
-export function buildBusinessCondition(kind: RecordKind): string {
-  if (kind === 'business') return 'id = $businessId';
+/** Returns the SQL condition for the rows of `kind` whose business id is the SQL `businessId`. */
+export function buildBusinessCondition(kind: RecordKind, businessId = '$businessId'): string {
+  if (kind === 'business') return `id = ${businessId}`;
   if (kind === 'productMaterial') {
-    return 'productId IN (SELECT id FROM product WHERE businessId = $businessId)';
+    return `productId IN (SELECT id FROM product WHERE businessId = ${businessId})`;
   }
-  return 'businessId = $businessId';
+  return `businessId = ${businessId}`;
 }

@@ -1,0 +1,81 @@
+/** Stores the rows that the server sends, inside the caller's transaction. */
+import { resolveBusinessDeletion, restoreBusinessesWithNewerEntries } from './businessRestoration';
+import type { SqlConnection } from './connection';
+import { applyTombstones, reclaimPurgedBusinesses } from './purge';
+import { upsertRecords } from './recordTable';
+import { updateSyncCursor, type SyncCursor } from './syncCursor';
+import { RECORD_KINDS, type RecordKind, type StoredRecord } from '@/domain/records';
+import type { PullResponse, SyncRow } from '@/domain/syncProtocol';
+
+/** Each row replaces the local copy, unless that is unsynced and strictly newer. */
+export async function applyServerRows(
+  sql: SqlConnection,
+  rows: readonly SyncRow[],
+  now: Date,
+): Promise<void> {
+  if (rows.length === 0) return;
+  for (const row of rows) {
+    if (row.kind === 'business' && (row.deletedAt !== null || row.fields === null)) {
+      await resolveBusinessDeletion(sql, row, now);
+    }
+  }
+
+  const syncedAt = now.toISOString();
+  for (const kind of RECORD_KINDS) {
+    const records: StoredRecord<RecordKind>[] = [];
+    const tombstones: SyncRow[] = [];
+    for (const row of rows) {
+      if (row.kind !== kind) continue;
+      const { id, updatedAt, deletedAt, fields } = row;
+      if (fields === null) tombstones.push(row);
+      else
+        records.push({
+          id,
+          updatedAt,
+          deletedAt,
+          syncState: 'synced',
+          syncedAt,
+          syncError: null,
+          ...fields,
+        });
+    }
+    if (tombstones.length > 0) await applyTombstones(sql, kind, tombstones, now);
+    if (records.length > 0) {
+      await upsertRecords(
+        sql,
+        kind,
+        records,
+        "syncState = 'synced' OR updatedAt <= excluded.updatedAt",
+      );
+    }
+  }
+  await restoreBusinessesWithNewerEntries(sql, rows, now);
+}
+
+/**
+ * Stores a pulled page together with its cursor. Returns the stored cursor, which is null when the
+ * next pull must start from the beginning.
+ */
+export async function applyPulledPage(
+  sql: SqlConnection,
+  cursor: SyncCursor,
+  page: PullResponse,
+  now: Date,
+): Promise<string | null> {
+  await applyServerRows(sql, page.rows, now);
+
+  if (!cursor.isFirstPullComplete) {
+    const hasBusiness = page.rows.some((row) => row.kind === 'business' && row.deletedAt === null);
+    await updateSyncCursor(sql, {
+      isFirstPullComplete: page.hasMore ? 0 : 1,
+      receivedRowCount: cursor.receivedRowCount + page.rows.length,
+      serverRowCount: page.totalRowCount ?? cursor.serverRowCount,
+      hasAccountRecords: hasBusiness ? 1 : cursor.hasAccountRecords,
+    });
+  }
+
+  const needsFullPull = !page.hasMore && (await reclaimPurgedBusinesses(sql)) > 0;
+  const lastPulledAt = needsFullPull ? null : page.cursor;
+  await updateSyncCursor(sql, { lastPulledAt });
+  return lastPulledAt;
+}
