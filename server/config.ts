@@ -45,7 +45,9 @@ export type Config = z.output<typeof configSchema>;
 
 /** Validates the environment. The error names every invalid variable, and none of the values. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const result = configSchema.safeParse(environment);
+  // An empty variable counts as unset. Otherwise `PORT=` would be coerced to port 0.
+  const variables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = configSchema.safeParse(Object.fromEntries(variables));
   if (!result.success) {
     throw new Error(`Invalid configuration. ${formatValidationError(result.error)}`);
   }

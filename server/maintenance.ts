@@ -14,7 +14,7 @@ export async function runMaintenanceLoop(
   while (!signal.aborted) {
     try {
       await deleteExpiredSessions(database);
-      await purgeDeletedRecords(database, signal);
+      await purgeDeletedRecords({ database, logger }, signal);
     } catch (error) {
       logger.error({ error }, 'Maintenance failed');
     }

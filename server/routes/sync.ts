@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import { getSession } from '../middleware/authenticate';
 import { createJsonParser } from '../middleware/jsonBody';
 import { cursorSchema } from '../sync/cursor';
-import { pullRows } from '../sync/pull';
+import { pullPageAsJson } from '../sync/pull';
 import { pushRows } from '../sync/push';
 
 // An empty or null `since` means the same as an absent one.
@@ -36,7 +36,9 @@ export function createSyncRouter({ database }: ServerContext): Router {
 
   router.get('/pull', async (request, response) => {
     const { since } = parseRequestInput(pullQuerySchema, request.query);
-    response.json(await pullRows(database, getSession(response).accountId, since));
+    response
+      .type('json')
+      .send(await pullPageAsJson(database, getSession(response).accountId, since));
   });
 
   return router;

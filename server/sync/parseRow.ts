@@ -17,6 +17,8 @@ const UNSTORABLE_TEXT_PATTERN = /[\0\p{Surrogate}]/u;
 
 const yearCheck = z.refine<string>((text) => !text.startsWith('0000'), 'Year 0000 is not valid');
 
+const dateSchema = fieldSchemas.entry.shape.date;
+const monthSchema = fieldSchemas.goal.shape.month;
 const canonicalIdSchema = idSchema.toLowerCase();
 const canonicalInstantSchema = instantSchema
   .check(yearCheck)
@@ -28,7 +30,8 @@ const canonicalInstantSchema = instantSchema
 function createCanonicalSchema(schema: z.core.$ZodType): z.core.$ZodType {
   if (schema === idSchema) return canonicalIdSchema;
   if (schema === instantSchema) return canonicalInstantSchema;
-  if (schema instanceof z.ZodISODate) return schema.check(yearCheck);
+  if (schema === dateSchema) return dateSchema.check(yearCheck);
+  if (schema === monthSchema) return monthSchema.check(yearCheck);
   if (schema instanceof z.ZodString) {
     return schema.refine(
       (text) => !UNSTORABLE_TEXT_PATTERN.test(text),
@@ -61,10 +64,8 @@ function createRowSchema(kind: RecordKind): z.ZodObject {
     });
 }
 
-const rowSchema = z.discriminatedUnion(
-  'kind',
-  RECORD_KINDS.map(createRowSchema) as [z.ZodObject, ...z.ZodObject[]],
-);
+const rowSchemas = RECORD_KINDS.map(createRowSchema) as [z.ZodObject, ...z.ZodObject[]];
+const rowSchema = z.compile(z.discriminatedUnion('kind', rowSchemas));
 
 const echoedTextSchema = z.string().max(MAX_ECHOED_LENGTH).nullable().catch(null);
 const echoedKeySchema = z

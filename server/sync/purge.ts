@@ -5,7 +5,8 @@
  * still receives it, and a device that saw the deletion does not download it again.
  */
 import { DELETION_RETENTION_DAYS } from '../../src/domain/syncProtocol';
-import type { DatabasePool, SqlExecutor } from '../db/pool';
+import type { ServerContext } from '../context';
+import type { SqlExecutor } from '../db/pool';
 
 const IS_PAST_RETENTION = `changed_at < now() - interval '${DELETION_RETENTION_DAYS} days'`;
 
@@ -27,11 +28,7 @@ async function deleteRecordsOfPurgedBusinesses(sql: SqlExecutor, accountId: stri
        SELECT kind, id FROM records
        WHERE account_id = $1 AND kind = 'productMaterial' AND (
          (fields->>'productId')::uuid IN (SELECT id FROM children WHERE kind = 'product')
-         OR ${IS_PAST_RETENTION} AND (fields->>'productId')::uuid NOT IN (
-           SELECT id FROM records WHERE account_id = $1 AND kind = 'product'
-         ) AND EXISTS (
-           SELECT FROM records WHERE account_id = $1 AND kind = 'business' AND fields IS NULL
-         )
+         OR (fields->>'materialId')::uuid IN (SELECT id FROM children WHERE kind = 'material')
        )
      )
      DELETE FROM records
@@ -71,7 +68,7 @@ async function purgeAccount(sql: SqlExecutor, accountId: string): Promise<void> 
 
 /** Purges each account in its own transaction, until all are done or `signal` aborts. */
 export async function purgeDeletedRecords(
-  database: DatabasePool,
+  { database, logger }: Pick<ServerContext, 'database' | 'logger'>,
   signal?: AbortSignal,
 ): Promise<void> {
   const accounts = await database.runQuery<{ id: string }>(
@@ -81,6 +78,10 @@ export async function purgeDeletedRecords(
   );
   for (const { id } of accounts) {
     if (signal?.aborted) return;
-    await database.runTransaction((sql) => purgeAccount(sql, id));
+    try {
+      await database.runTransaction((sql) => purgeAccount(sql, id));
+    } catch (error) {
+      logger.error({ error, accountId: id }, 'Account purge failed');
+    }
   }
 }
