@@ -106,5 +106,5 @@ async function unarchiveRecords(sql: SqlConnection, accountId: string): Promise<
 
 async function deleteSyncState(sql: SqlConnection, accountId: string): Promise<void> {
   await sql.runStatement('DELETE FROM syncCursor WHERE accountId = ?', [accountId]);
-  await sql.runStatement('DELETE FROM purgedBusiness WHERE accountId = ?', [accountId]);
+  await sql.runStatement('DELETE FROM deletedBusiness WHERE accountId = ?', [accountId]);
 }

@@ -2,14 +2,24 @@
 import { restoreBusinessesWithPendingEntries } from './businessRestoration';
 import { selectSingleRow, type SqlConnection } from './connection';
 import { findRecord, upsertRecords } from './recordTable';
-import { applyServerRows } from './serverRows';
-import { computeNextUpdatedAt, listFieldNames, RECORD_KINDS } from '@/domain/records';
+import { applyServerRows, serializeVersions } from './serverRows';
+import {
+  computeNextUpdatedAt,
+  listFieldNames,
+  RECORD_KINDS,
+  type RecordKind,
+} from '@/domain/records';
 import type { PushResult, SyncRow } from '@/domain/syncProtocol';
 
 // A business's deletion waits for the entries saved before it. Were it acknowledged first, they
 // would look like sales made after the deletion, and restore the business.
 const IS_BUSINESS_READY = `(deletedAt IS NULL OR NOT EXISTS (
   SELECT 1 FROM entry WHERE businessId = business.id AND syncState = 'pending'))`;
+
+const PENDING_KINDS = RECORD_KINDS.map(
+  (kind) =>
+    `SELECT '${kind}' AS kind WHERE EXISTS (SELECT 1 FROM ${kind} WHERE syncState = 'pending')`,
+).join(' UNION ALL ');
 
 /** Returns up to `limit` pending rows, parents first, leaving out those in `excludedRows`. */
 export async function listPendingRows(
@@ -18,7 +28,7 @@ export async function listPendingRows(
   excludedRows: readonly SyncRow[],
 ): Promise<SyncRow[]> {
   const rows: SyncRow[] = [];
-  for (const kind of RECORD_KINDS) {
+  for (const { kind } of await sql.selectRows<{ kind: RecordKind }>(PENDING_KINDS)) {
     const fields = listFieldNames(kind).map((field) => `'${field}', ${field}`);
     const excludedIds = excludedRows.filter((row) => row.kind === kind).map((row) => row.id);
     // One JSON value crosses from SQLite to JavaScript much faster than a value for each column.
@@ -63,11 +73,10 @@ export async function applyPushResults(
 
 async function markSynced(sql: SqlConnection, rows: readonly SyncRow[], now: Date): Promise<void> {
   for (const kind of new Set(rows.map((row) => row.kind))) {
-    const versions = rows.filter((row) => row.kind === kind).map((row) => [row.id, row.updatedAt]);
     await sql.runStatement(
       `UPDATE ${kind} SET syncState = 'synced', syncedAt = ?, syncError = NULL
        FROM json_each(?) AS version WHERE ${kind}.id = version.key AND updatedAt = version.value`,
-      [now.toISOString(), JSON.stringify(Object.fromEntries(versions))],
+      [now.toISOString(), serializeVersions(rows.filter((row) => row.kind === kind))],
     );
   }
 }
@@ -85,9 +94,9 @@ async function resolveStaleRow(sql: SqlConnection, serverRow: SyncRow, now: Date
   // A pull has replaced the row since the push, possibly with a version newer than `serverRow`.
   if (record?.syncState !== 'pending') return;
 
-  if (serverRow.fields === null && record.deletedAt === null) {
-    // Pulling the tombstone would have removed this row, so it was saved afterwards: a goal or link
-    // created again under its derived id, on a clock that is behind the tombstone.
+  if (serverRow.deletedAt !== null && record.deletedAt === null) {
+    // Pulling the deletion would have replaced this row, so it was saved afterwards: a goal or link
+    // created again under its derived id after the purge, on a clock that is behind the deletion.
     const updatedAt = computeNextUpdatedAt(new Date(record.updatedAt), serverRow.updatedAt);
     await upsertRecords(sql, serverRow.kind, [{ ...record, updatedAt }]);
   } else {

@@ -1,9 +1,10 @@
-/** Removes soft-deleted rows: after the retention period, or when the server has purged them. */
+/** Removes soft-deleted rows once the retention period has passed. */
 import { accountQuery } from './account';
 import type { SqlConnection } from './connection';
+import { trackDeletedBusiness } from './deletedBusinesses';
 import { buildBusinessCondition } from './recordTable';
 import { RECORD_KINDS, type RecordKind } from '@/domain/records';
-import { DELETION_RETENTION_DAYS, type SyncRow } from '@/domain/syncProtocol';
+import { DELETION_RETENTION_DAYS } from '@/domain/syncProtocol';
 
 const RETENTION_MS = DELETION_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 const KINDS_CHILDREN_FIRST = [...RECORD_KINDS].reverse();
@@ -15,80 +16,41 @@ const REFERENCED_IDS: Partial<Record<RecordKind, string>> = {
             UNION SELECT productId FROM entry WHERE deletedAt IS NULL AND productId IS NOT NULL`,
 };
 
+function computeRetentionCutoff(now: Date): string {
+  return new Date(now.getTime() - RETENTION_MS).toISOString();
+}
+
+export function isPastRetention(instant: string, now: Date): boolean {
+  return instant <= computeRetentionCutoff(now);
+}
+
 /**
- * Purges the deletions that synced over 30 days ago. A guest's deletions never sync, and no other
- * device has the rows, so their 30 days run from `deletedAt`.
+ * Purges the deletions that synced 30 days ago or more, and all records of a purged business. A
+ * guest's deletions never sync, and no other device has the rows, so they count from `deletedAt`.
  */
 export async function purgeExpiredDeletions(sql: SqlConnection, now: Date): Promise<void> {
-  const account = await accountQuery.read(sql);
-  const condition = `deletedAt IS NOT NULL AND ${account?.isGuest ? 'deletedAt' : 'syncedAt'} <= ?`;
-  const cutoff = new Date(now.getTime() - RETENTION_MS).toISOString();
-
-  if (account?.isGuest === false) {
-    await sql.runStatement(
-      `INSERT OR IGNORE INTO purgedBusiness SELECT ?, id FROM business WHERE ${condition}`,
-      [account.id, cutoff],
+  const isGuest = (await accountQuery.read(sql))?.isGuest;
+  for (const kind of KINDS_CHILDREN_FIRST) {
+    const referencedIds = REFERENCED_IDS[kind];
+    const purgedRows = await sql.selectRows<{ id: string }>(
+      `DELETE FROM ${kind}
+       WHERE deletedAt IS NOT NULL AND ${isGuest ? 'deletedAt' : 'syncedAt'} <= ?
+         ${referencedIds ? `AND id NOT IN (${referencedIds})` : ''}
+       RETURNING id`,
+      [computeRetentionCutoff(now)],
     );
-  }
-  for (const kind of KINDS_CHILDREN_FIRST) await purgeRows(sql, kind, condition, cutoff);
-}
-
-/** Purges the local copies of `tombstones`, except those that are unsynced and strictly newer. */
-export async function applyTombstones(
-  sql: SqlConnection,
-  kind: RecordKind,
-  tombstones: readonly SyncRow[],
-  now: Date,
-): Promise<void> {
-  const deletedRows = await sql.selectRows<{ id: string }>(
-    `UPDATE ${kind}
-     SET updatedAt = tombstone.value, deletedAt = tombstone.value,
-         syncState = 'synced', syncedAt = ?, syncError = NULL
-     FROM json_each(?) AS tombstone
-     WHERE ${kind}.id = tombstone.key AND (syncState = 'synced' OR updatedAt <= tombstone.value)
-     RETURNING id`,
-    [
-      now.toISOString(),
-      JSON.stringify(Object.fromEntries(tombstones.map((row) => [row.id, row.updatedAt]))),
-    ],
-  );
-  const ids = JSON.stringify(deletedRows.map((row) => row.id));
-  await purgeRows(sql, kind, 'id IN (SELECT value FROM json_each(?))', ids);
-}
-
-/**
- * Clears the record of each purged business that a pull has brought back, and returns their number.
- * The server's copies of its records are behind the cursor, so only a full pull returns them.
- */
-export async function reclaimPurgedBusinesses(sql: SqlConnection): Promise<number> {
-  const rows = await sql.selectRows(
-    `DELETE FROM purgedBusiness WHERE (accountId, id) IN (SELECT accountId, id FROM business)
-     RETURNING id`,
-  );
-  return rows.length;
-}
-
-async function purgeRows(
-  sql: SqlConnection,
-  kind: RecordKind,
-  condition: string,
-  parameter: string,
-): Promise<void> {
-  const referencedIds = REFERENCED_IDS[kind];
-  const purgedRows = await sql.selectRows<{ id: string }>(
-    `DELETE FROM ${kind}
-     WHERE ${condition} ${referencedIds ? `AND id NOT IN (${referencedIds})` : ''} RETURNING id`,
-    [parameter],
-  );
-  if (kind !== 'business') return;
-  for (const business of purgedRows) {
-    for (const childKind of KINDS_CHILDREN_FIRST) {
-      await sql.runStatement(
-        `DELETE FROM ${childKind} WHERE ${buildBusinessCondition(childKind)}`,
-        {
-          $businessId: business.id,
-        },
-      );
+    if (kind !== 'business') continue;
+    for (const { id } of purgedRows) {
+      await deleteBusinessRecords(sql, id);
+      await trackDeletedBusiness(sql, id, { isPurged: true });
     }
+  }
+}
+
+async function deleteBusinessRecords(sql: SqlConnection, businessId: string): Promise<void> {
+  for (const kind of KINDS_CHILDREN_FIRST) {
+    await sql.runStatement(`DELETE FROM ${kind} WHERE ${buildBusinessCondition(kind)}`, {
+      $businessId: businessId,
+    });
   }
 }

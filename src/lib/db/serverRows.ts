@@ -1,7 +1,11 @@
 /** Stores the rows that the server sends, inside the caller's transaction. */
-import { resolveBusinessDeletion, restoreBusinessesWithNewerEntries } from './businessRestoration';
+import {
+  reconcileRestoredBusinesses,
+  resolveBusinessDeletion,
+  resolveLiveBusiness,
+  restoreBusinessesWithNewerEntries,
+} from './businessRestoration';
 import type { SqlConnection } from './connection';
-import { applyTombstones, reclaimPurgedBusinesses } from './purge';
 import { upsertRecords } from './recordTable';
 import { updateSyncCursor, type SyncCursor } from './syncCursor';
 import { RECORD_KINDS, type RecordKind, type StoredRecord } from '@/domain/records';
@@ -15,9 +19,9 @@ export async function applyServerRows(
 ): Promise<void> {
   if (rows.length === 0) return;
   for (const row of rows) {
-    if (row.kind === 'business' && (row.deletedAt !== null || row.fields === null)) {
-      await resolveBusinessDeletion(sql, row, now);
-    }
+    if (row.kind !== 'business') continue;
+    if (row.deletedAt === null) await resolveLiveBusiness(sql, row, now);
+    else await resolveBusinessDeletion(sql, row, now);
   }
 
   const syncedAt = now.toISOString();
@@ -52,6 +56,28 @@ export async function applyServerRows(
   await restoreBusinessesWithNewerEntries(sql, rows, now);
 }
 
+/** Marks the local copies as deleted. The purge then removes them like any other deletion. */
+function applyTombstones(
+  sql: SqlConnection,
+  kind: RecordKind,
+  tombstones: readonly SyncRow[],
+  now: Date,
+): Promise<void> {
+  return sql.runStatement(
+    `UPDATE ${kind}
+     SET updatedAt = version.value, deletedAt = version.value,
+         syncState = 'synced', syncedAt = ?, syncError = NULL
+     FROM json_each(?) AS version
+     WHERE ${kind}.id = version.key AND (syncState = 'synced' OR updatedAt <= version.value)`,
+    [now.toISOString(), serializeVersions(tombstones)],
+  );
+}
+
+/** Returns a JSON object from each row's `id` to its `updatedAt`, for `json_each`. */
+export function serializeVersions(rows: readonly SyncRow[]): string {
+  return JSON.stringify(Object.fromEntries(rows.map((row) => [row.id, row.updatedAt])));
+}
+
 /**
  * Stores a pulled page together with its cursor. Returns the stored cursor, which is null when the
  * next pull must start from the beginning.
@@ -74,7 +100,7 @@ export async function applyPulledPage(
     });
   }
 
-  const needsFullPull = !page.hasMore && (await reclaimPurgedBusinesses(sql)) > 0;
+  const needsFullPull = !page.hasMore && (await reconcileRestoredBusinesses(sql));
   const lastPulledAt = needsFullPull ? null : page.cursor;
   await updateSyncCursor(sql, { lastPulledAt });
   return lastPulledAt;

@@ -40,10 +40,11 @@ export const CREATE_SYNC_TABLES = `
   ) STRICT;
   CREATE INDEX archivedRecordByAccount ON archivedRecord (accountId, kind);
 
-  -- Businesses that this device has purged, and whose records the server may still hold.
-  CREATE TABLE purgedBusiness (
+  -- Businesses that were deleted on the server. These rows outlast the purge.
+  CREATE TABLE deletedBusiness (
     accountId TEXT NOT NULL,
     id TEXT NOT NULL,
+    isPurged INTEGER NOT NULL,
     PRIMARY KEY (accountId, id)
   ) STRICT, WITHOUT ROWID;
 
