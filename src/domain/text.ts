@@ -17,3 +17,7 @@ export function normalizeForSearch(text: string): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
+
+export function matchesSearch(text: string, searchText: string): boolean {
+  return normalizeForSearch(text).includes(normalizeForSearch(collapseWhitespace(searchText)));
+}
