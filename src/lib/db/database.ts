@@ -1,6 +1,6 @@
+import type { RecordKind } from '@/domain/records';
 import { runTransaction, type SqlConnection } from './connection';
 import { applyMigrations } from './migrate';
-import type { RecordKind } from '@/domain/records';
 
 /** The tables that live queries observe. `dailyTotal` changes only with `entry`. */
 export type TableName = RecordKind | 'account' | 'syncCursor';

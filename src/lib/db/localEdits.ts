@@ -1,7 +1,4 @@
 /** The user's own changes. Each one gets a new `updatedAt` and is marked pending for sync. */
-import type { SqlConnection } from './connection';
-import type { Database } from './database';
-import { findRecord, upsertRecords } from './recordTable';
 import {
   computeNextUpdatedAt,
   fieldSchemas,
@@ -9,6 +6,9 @@ import {
   type RecordKind,
   type StoredRecord,
 } from '@/domain/records';
+import type { SqlConnection } from './connection';
+import type { Database } from './database';
+import { findRecord, upsertRecords } from './recordTable';
 
 const PENDING_SYNC = { syncState: 'pending', syncedAt: null, syncError: null } as const;
 
@@ -69,4 +69,15 @@ export function deleteRecord(database: Database, kind: RecordKind, id: string): 
 export function restoreRecord(database: Database, kind: RecordKind, id: string): Promise<void> {
   const edit = { kind, id, now: database.getCurrentTime() };
   return database.write([kind], (sql) => writeRecordDeletion(sql, edit, false));
+}
+
+/** Undoes a save: puts `previousFields` back, or deletes the record if the save created it. */
+export async function revertRecord<Kind extends RecordKind>(
+  database: Database,
+  kind: Kind,
+  id: string,
+  previousFields: RecordFields<Kind> | null,
+): Promise<void> {
+  if (previousFields === null) await deleteRecord(database, kind, id);
+  else await saveRecord(database, kind, previousFields, id);
 }

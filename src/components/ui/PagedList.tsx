@@ -1,0 +1,33 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+import type { PagedRows } from '@/lib/hooks/useLiveQuery';
+import { layout } from '@/theme/layout';
+
+interface PagedListProps<Row> extends PagedRows<Row>, Omit<FlatListProps<Row>, 'data'> {
+  /** Shown once the query has returned no rows, never while it is loading. */
+  emptyState?: ReactElement;
+}
+
+export function PagedList<Row>({
+  rows,
+  parametersKey,
+  loadNextPage,
+  emptyState,
+  ...listProps
+}: PagedListProps<Row>): ReactNode {
+  const list = useRef<FlatList<Row>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [parametersKey]);
+  return (
+    <FlatList
+      ref={list}
+      data={rows}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1.5}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={rows && emptyState}
+      contentContainerStyle={layout.scrollContent}
+      {...listProps}
+    />
+  );
+}
