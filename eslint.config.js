@@ -26,7 +26,14 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: 'error',
-      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/order': [
+        'error',
+        {
+          pathGroups: [{ pattern: '@/**', group: 'parent', position: 'before' }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // TypeScript checks these, and the rules parse every imported package to do so again.
       'import/default': 'off',
       'import/named': 'off',

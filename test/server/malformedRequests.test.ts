@@ -1,11 +1,11 @@
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
+import { listFieldNames, RECORD_KINDS } from '@/domain/records';
+import { MAX_PUSH_BYTE_COUNT } from '@/domain/syncProtocol';
 import { pushRows, sendDeviceRequest, signInDevice } from '../support/serverApi';
 import { buildRow } from '../support/serverRows';
 import { expectApiError } from './support/assertions';
 import { setUpServer } from './support/inProcessServer';
-import { listFieldNames, RECORD_KINDS } from '@/domain/records';
-import { MAX_PUSH_BYTE_COUNT } from '@/domain/syncProtocol';
 
 const FUZZ_PARAMETERS = { seed: 20_260_301, numRuns: 100 };
 const OVERSIZED_BODY = JSON.stringify({ rows: [], padding: 'x'.repeat(MAX_PUSH_BYTE_COUNT) });

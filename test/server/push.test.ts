@@ -1,3 +1,5 @@
+import { MAX_AMOUNT_CENTS } from '@/domain/limits';
+import { RECORD_KINDS } from '@/domain/records';
 import { pullPage, pushRows, sendDeviceRequest, signInDevice } from '../support/serverApi';
 import {
   buildDeletion,
@@ -8,8 +10,6 @@ import {
 } from '../support/serverRows';
 import { expectApiError, pushAndListStatuses } from './support/assertions';
 import { setUpServer } from './support/inProcessServer';
-import { MAX_AMOUNT_CENTS } from '@/domain/limits';
-import { RECORD_KINDS } from '@/domain/records';
 
 const server = setUpServer();
 let device;

@@ -1,3 +1,4 @@
+import { MAX_PUSH_ROW_COUNT } from '@/domain/syncProtocol';
 import { DEFAULT_RATE_LIMITS } from '../../server/middleware/rateLimit';
 import {
   pullPage,
@@ -9,7 +10,6 @@ import {
 import { buildEntries } from '../support/serverRows';
 import { expectApiError } from './support/assertions';
 import { setUpServer } from './support/inProcessServer';
-import { MAX_PUSH_ROW_COUNT } from '@/domain/syncProtocol';
 
 const server = setUpServer();
 

@@ -1,5 +1,5 @@
-import { openNodeConnection } from '../support/nodeSqlite';
 import { applyMigrations } from '@/lib/db/migrate';
+import { openNodeConnection } from '../support/nodeSqlite';
 
 const CREATE_TABLE = 'CREATE TABLE sample (value TEXT); INSERT INTO sample VALUES (1)';
 const ADD_COLUMN = 'ALTER TABLE sample ADD COLUMN extra TEXT';

@@ -1,0 +1,70 @@
+import type { ExpoConfig } from 'expo/config';
+import * as z from 'zod';
+import { version } from './package.json';
+
+const environmentSchema = z.object({
+  SERVER_URL: z.url({ protocol: /^https$/, error: 'must be the https URL of the sync server' }),
+  GOOGLE_WEB_CLIENT_ID: z.string('must be the OAuth web client id').min(1),
+});
+
+const environment = environmentSchema.safeParse(process.env);
+if (!environment.success) {
+  throw new Error(
+    `Invalid build settings (see docs/phone.md):\n${z.prettifyError(environment.error)}`,
+  );
+}
+
+const APPLICATION_ID = 'com.tallytent.app';
+
+const config: ExpoConfig = {
+  name: 'Tallytent',
+  slug: 'tallytent',
+  scheme: 'tallytent',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptiveIcon.png',
+      monochromeImage: './assets/adaptiveIcon.png',
+      backgroundColor: '#0F766E',
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-apple-authentication',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 112,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/logo.png', backgroundColor: '#08181A' },
+      },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+  extra: {
+    serverUrl: environment.data.SERVER_URL.replace(/\/$/, ''),
+    googleWebClientId: environment.data.GOOGLE_WEB_CLIENT_ID,
+  },
+};
+
+export default config;

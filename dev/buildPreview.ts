@@ -1,0 +1,3 @@
+import { runExpo } from './expoCli';
+
+void runExpo(['export', 'dev', '--platform', 'web']);

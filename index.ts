@@ -1,0 +1,4 @@
+import { phoneServices } from '@/lib/services/phoneServices';
+import { startApp } from '@/startApp';
+
+startApp(phoneServices);

@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { ErrorMessage } from '@/components/ui/Messages';
+import { Text } from '@/components/ui/Text';
+import { FieldLabel } from '@/components/ui/TextField';
+import { applyAmountText, applyListPrice, computeListPriceCents } from '@/domain/entryDraft';
+import { useMoneyFormat } from '@/lib/hooks/useSelection';
+import { createStylesHook, useColors } from '@/theme/colorScheme';
+import { layout, useCardContentWidth, useFittedFontSize } from '@/theme/layout';
+import { SPACING, TEXT_VARIANTS } from '@/theme/tokens';
+import { NetPreview } from './NetPreview';
+import type { EntryFormState } from './useEntryForm';
+
+const INPUT_WIDTH_SHARE = 0.62;
+
+interface AmountCardProps {
+  form: EntryFormState;
+  isKeyboardVisible: boolean;
+}
+
+export function AmountCard({ form, isKeyboardVisible }: AmountCardProps): ReactNode {
+  const { draft, input, errors, updateDraft } = form;
+  const styles = useStyles();
+  const colors = useColors();
+  const money = useMoneyFormat();
+  const shownText = draft.amountText || '0';
+  const inputWidth = useCardContentWidth() * INPUT_WIDTH_SHARE;
+  const fontSize = useFittedFontSize(
+    money.symbol + shownText.slice(0, 16),
+    inputWidth,
+    TEXT_VARIANTS.hero.fontSize,
+  );
+  const listPriceCents = computeListPriceCents(draft, money);
+  const error = draft.amountText === '' ? undefined : errors.amount;
+
+  return (
+    <Card style={[styles.card, error !== undefined && styles.invalidCard]}>
+      <View style={layout.row}>
+        <View style={styles.label}>
+          {listPriceCents !== null &&
+          listPriceCents !== money.parseAmount(draft.amountText).value ? (
+            <LinkButton
+              label={`Use ${money.formatShortAmount(listPriceCents)}`}
+              onPress={() => updateDraft((current) => applyListPrice(current, money))}
+            />
+          ) : (
+            <FieldLabel text="Amount" />
+          )}
+        </View>
+        <View style={[styles.amount, { width: inputWidth }]}>
+          {/* The invisible copy of the text keeps the currency symbol beside the first digit. */}
+          <Text
+            variant="hero"
+            color={draft.amountText === '' ? 'muted' : 'text'}
+            isNumeric
+            numberOfLines={1}
+            style={{ fontSize }}
+            aria-hidden
+          >
+            {money.symbol}
+            <Text variant="hero" isNumeric style={[styles.invisible, { fontSize }]}>
+              {shownText}
+            </Text>
+          </Text>
+          <TextInput
+            aria-label="Amount"
+            value={draft.amountText}
+            placeholder="0"
+            placeholderTextColor={colors.muted}
+            autoFocus
+            autoCorrect={false}
+            inputMode="none"
+            showSoftInputOnFocus={false}
+            selectTextOnFocus
+            onFocus={() => isKeyboardVisible && Keyboard.dismiss()}
+            onChangeText={(text) => updateDraft((current) => applyAmountText(current, text))}
+            onSubmitEditing={form.saveAndClose}
+            style={[StyleSheet.absoluteFill, styles.input, { fontSize }]}
+          />
+        </View>
+      </View>
+      <View style={styles.status}>
+        {error === undefined ? (
+          <NetPreview date={draft.date} input={input} editedEntry={form.editedEntry} />
+        ) : (
+          <ErrorMessage text={error} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { gap: 0, paddingVertical: SPACING.small },
+  invalidCard: { borderColor: colors.expense },
+  label: { flex: 1, alignItems: 'flex-start' },
+  amount: { minHeight: 44, alignItems: 'flex-end', justifyContent: 'center' },
+  invisible: { color: 'transparent' },
+  input: {
+    width: '100%',
+    padding: 0,
+    textAlign: 'right',
+    color: colors.text,
+    fontFamily: TEXT_VARIANTS.hero.fontFamily,
+    letterSpacing: TEXT_VARIANTS.hero.letterSpacing,
+    fontVariant: ['tabular-nums'],
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  status: { minHeight: TEXT_VARIANTS.caption.lineHeight, alignItems: 'flex-end' },
+}));
