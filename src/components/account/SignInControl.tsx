@@ -61,7 +61,9 @@ export function SignInControl({ label }: Pick<SignInButtonProps, 'label'>): Reac
           confirmLabel="Switch account"
           onConfirm={() => {
             setOutcome(null);
-            submitOperation(outcome.confirmSwitch);
+            submitOperation(() =>
+              outcome.confirmSwitch().then(() => router.replace('/businesses')),
+            );
           }}
           onCancel={() => {
             setOutcome(null);

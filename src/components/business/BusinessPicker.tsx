@@ -56,6 +56,7 @@ export function BusinessPicker({ isRestoring, onOpen }: BusinessPickerProps): Re
         renderItem={({ item: { id, name, currency, netCents } }) => (
           <View style={layout.row}>
             <TouchableCard
+              testID="business-card"
               accessibilityState={{ selected: id === openId }}
               onPress={() => onOpen(id)}
               style={layout.fill}

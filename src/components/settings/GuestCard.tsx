@@ -14,7 +14,7 @@ export function GuestCard(): ReactNode {
     ? `${formatCount(counts.businessCount, 'business', 'businesses')} and ${formatCount(counts.entryCount, 'entry', 'entries')}, only on this phone`
     : 'Your records are only on this phone';
   return (
-    <Card style={layout.stack}>
+    <Card testID="guest-card" style={layout.stack}>
       <RowContent icon="cellphone" title="Guest" caption={caption} />
       <Text color="muted">
         If this phone is lost, they go with it. An account backs them up and keeps everything as it
