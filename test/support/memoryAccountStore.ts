@@ -17,6 +17,10 @@ interface StoredRow {
 
 const formatCursor = (time: number) => new Date(time).toISOString();
 const getField = (row: SyncRow, name: string) => (row.fields as Record<string, unknown>)?.[name];
+const listReferencedIds = (row: SyncRow) => [
+  getField(row, 'productId'),
+  getField(row, 'materialId'),
+];
 
 /** One account's records in the in-memory server, in the order of their last change. */
 export class MemoryAccountStore {
@@ -51,7 +55,8 @@ export class MemoryAccountStore {
     const children = expiredRows.filter(({ row }) => deletedIds.has(getField(row, 'businessId')));
     const childIds = new Set<unknown>(children.map(({ row }) => row.id));
     const links = [...this.rows.values()].filter(
-      ({ row }) => row.kind === 'productMaterial' && childIds.has(getField(row, 'productId')),
+      ({ row }) =>
+        row.kind === 'productMaterial' && listReferencedIds(row).some((id) => childIds.has(id)),
     );
     for (const { row } of [...children, ...links]) {
       if (row.deletedAt === null) this.rows.delete(row.kind + row.id);
@@ -60,7 +65,7 @@ export class MemoryAccountStore {
     const referencedIds = new Set(
       [...this.rows.values()]
         .filter(({ row }) => row.deletedAt === null)
-        .flatMap(({ row }) => [getField(row, 'productId'), getField(row, 'materialId')]),
+        .flatMap(({ row }) => listReferencedIds(row)),
     );
     for (const deletion of deletions) {
       if (!referencedIds.has(deletion.row.id)) deletion.row = { ...deletion.row, fields: null };

@@ -27,12 +27,14 @@ async function startRealSubject(): Promise<Subject> {
   return {
     backend: createHttpBackend(server.url),
     async purgeAfterDays(dayCount) {
-      const pool = createDatabasePool(server.databaseUrl, pino({ enabled: false }));
-      await pool.runQuery("UPDATE records SET changed_at = changed_at - $1 * interval '1 day'", [
-        dayCount,
-      ]);
-      await purgeDeletedRecords(pool);
-      await pool.close();
+      const logger = pino({ enabled: false });
+      const database = createDatabasePool(server.databaseUrl, logger);
+      await database.runQuery(
+        "UPDATE records SET changed_at = changed_at - $1 * interval '1 day'",
+        [dayCount],
+      );
+      await purgeDeletedRecords({ database, logger });
+      await database.close();
     },
     stop: server.stop,
   };

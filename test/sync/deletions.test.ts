@@ -5,7 +5,6 @@ import {
   editRecord,
   insertEntries,
   listVisibleRecords,
-  readRecord,
 } from '../support/deviceRecords';
 import { DAY_MS } from '../support/memoryAccountStore';
 import type { MemorySyncServer } from '../support/memorySyncServer';

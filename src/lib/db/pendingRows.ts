@@ -2,7 +2,7 @@
 import { restoreBusinessesWithPendingEntries } from './businessRestoration';
 import { selectSingleRow, type SqlConnection } from './connection';
 import { findRecord, upsertRecords } from './recordTable';
-import { applyServerRows, serializeVersions } from './serverRows';
+import { applyServerRows, serializeVersions, VERSION_TABLE } from './serverRows';
 import {
   computeNextUpdatedAt,
   listFieldNames,
@@ -75,7 +75,7 @@ async function markSynced(sql: SqlConnection, rows: readonly SyncRow[], now: Dat
   for (const kind of new Set(rows.map((row) => row.kind))) {
     await sql.runStatement(
       `UPDATE ${kind} SET syncState = 'synced', syncedAt = ?, syncError = NULL
-       FROM json_each(?) AS version WHERE ${kind}.id = version.key AND updatedAt = version.value`,
+       FROM ${VERSION_TABLE} WHERE id = versionId AND updatedAt = versionTime`,
       [now.toISOString(), serializeVersions(rows.filter((row) => row.kind === kind))],
     );
   }

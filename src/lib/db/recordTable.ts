@@ -58,9 +58,11 @@ export async function upsertRecords<Kind extends RecordKind>(
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
+  // Each row is parsed into JSONB once. As text, it would be rendered again for every column.
   await sql.runStatement(
-    `INSERT INTO ${kind} (${columns.join()})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+    `WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${kind} (${columns.join()})
+     SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM incoming WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments.join()} WHERE ${replaceCondition}`,
     [JSON.stringify(valueRows)],
   );

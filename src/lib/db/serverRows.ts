@@ -11,6 +11,10 @@ import { updateSyncCursor, type SyncCursor } from './syncCursor';
 import { RECORD_KINDS, type RecordKind, type StoredRecord } from '@/domain/records';
 import type { PullResponse, SyncRow } from '@/domain/syncProtocol';
 
+/** A subquery with the `id` and `updatedAt` of many rows, so that one statement updates them all. */
+export const VERSION_TABLE =
+  '(SELECT value ->> 0 AS versionId, value ->> 1 AS versionTime FROM json_each(?))';
+
 /** Each row replaces the local copy, unless that is unsynced and strictly newer. */
 export async function applyServerRows(
   sql: SqlConnection,
@@ -65,17 +69,17 @@ function applyTombstones(
 ): Promise<void> {
   return sql.runStatement(
     `UPDATE ${kind}
-     SET updatedAt = version.value, deletedAt = version.value,
+     SET updatedAt = versionTime, deletedAt = versionTime,
          syncState = 'synced', syncedAt = ?, syncError = NULL
-     FROM json_each(?) AS version
-     WHERE ${kind}.id = version.key AND (syncState = 'synced' OR updatedAt <= version.value)`,
+     FROM ${VERSION_TABLE}
+     WHERE id = versionId AND (syncState = 'synced' OR updatedAt <= versionTime)`,
     [now.toISOString(), serializeVersions(tombstones)],
   );
 }
 
-/** Returns a JSON object from each row's `id` to its `updatedAt`, for `json_each`. */
+/** Returns the parameter of `VERSION_TABLE`. */
 export function serializeVersions(rows: readonly SyncRow[]): string {
-  return JSON.stringify(Object.fromEntries(rows.map((row) => [row.id, row.updatedAt])));
+  return JSON.stringify(rows.map((row) => [row.id, row.updatedAt]));
 }
 
 /**

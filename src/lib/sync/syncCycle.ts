@@ -23,6 +23,10 @@ export interface SyncContext {
   signal: AbortSignal;
 }
 
+interface CompletedPush extends Required<PushResponse> {
+  rows: SyncRow[];
+}
+
 type SyncOperation<Result> = (sql: SqlConnection, cursor: SyncCursor, now: Date) => Promise<Result>;
 
 export async function runSyncCycle(context: SyncContext): Promise<void> {
@@ -48,7 +52,9 @@ export async function runSyncCycle(context: SyncContext): Promise<void> {
 async function pullChanges(context: SyncContext, since: string | null): Promise<string> {
   let page = await fetchPage(context, since);
   while (page.hasMore) {
-    [page] = await Promise.all([fetchPage(context, page.cursor), commitPage(context, page)]);
+    [page] = await runDuringRequest(fetchPage(context, page.cursor), () =>
+      commitPage(context, page),
+    );
   }
   return (await commitPage(context, page)) ?? pullChanges(context, null);
 }
@@ -57,26 +63,43 @@ async function pullChanges(context: SyncContext, since: string | null): Promise<
 async function pushPendingRows(context: SyncContext, initialCursor: string): Promise<void> {
   let cursor = initialCursor;
   let batch = await readBatch(context, []);
-  let previousCommit = Promise.resolve();
+  let uncommittedPush: CompletedPush | null = null;
 
   while (batch.length > 0) {
-    const [response, nextBatch] = await Promise.all([
+    const [response, nextBatch] = await runDuringRequest(
       sendBatch(context, batch, cursor),
-      readBatch(context, batch),
-      previousCommit,
-    ]);
+      async () => {
+        if (uncommittedPush) await commitPush(context, uncommittedPush);
+        return readBatch(context, batch);
+      },
+    );
     // Without a cursor, another device has pushed since the pull. Its changes are pulled while this
     // batch is still unsynced, so that the deletion of a business cannot hide the batch's entries.
     cursor = response.cursor ?? (await pullChanges(context, cursor));
-    previousCommit = commitResults(context, batch, { ...response, cursor });
+    uncommittedPush = { rows: batch, results: response.results, cursor };
+    batch = nextBatch;
 
-    if (response.cursor !== undefined && nextBatch.length > 0) {
-      batch = nextBatch;
-    } else {
-      await previousCommit;
+    // That pull may have outdated `nextBatch`, and the last results may make more rows pending.
+    if (response.cursor === undefined || nextBatch.length === 0) {
+      await commitPush(context, uncommittedPush);
+      uncommittedPush = null;
       batch = await readBatch(context, []);
     }
   }
+}
+
+/**
+ * Runs `operation` while `request` is in flight, after yielding so that the request can leave and
+ * user input can run. It waits for both even if one fails, so no commit outlives its cycle.
+ */
+async function runDuringRequest<Response, Result>(
+  request: Promise<Response>,
+  operation: () => Promise<Result>,
+): Promise<[Response, Result]> {
+  // The reply also ends the yield, because Android suspends timers while the app is in the background.
+  const result = runWithTimeout(0, () => request).then(operation, operation);
+  await Promise.allSettled([request, result]);
+  return Promise.all([request, result]);
 }
 
 function fetchPage(context: SyncContext, since: string | null): Promise<PullResponse> {
@@ -108,13 +131,9 @@ async function sendBatch(
   return response;
 }
 
-function commitResults(
-  context: SyncContext,
-  batch: SyncRow[],
-  { results, cursor }: Required<PushResponse>,
-): Promise<void> {
+function commitPush(context: SyncContext, { rows, results, cursor }: CompletedPush): Promise<void> {
   return writeForAccount(context, RECORD_KINDS, async (sql, _cursor, now) => {
-    await applyPushResults(sql, batch, results, now);
+    await applyPushResults(sql, rows, results, now);
     await updateSyncCursor(sql, { lastPulledAt: cursor });
   });
 }
