@@ -16,6 +16,8 @@ interface StoredRow {
 }
 
 const formatCursor = (time: number) => new Date(time).toISOString();
+const areRowsEqual = (left: SyncRow, right?: SyncRow) =>
+  JSON.stringify(left) === JSON.stringify(right);
 const getField = (row: SyncRow, name: string) => (row.fields as Record<string, unknown>)?.[name];
 const listReferencedIds = (row: SyncRow) => [
   getField(row, 'productId'),
@@ -85,11 +87,13 @@ export class MemoryAccountStore {
 
     const row = { kind, id, fields: data, updatedAt, deletedAt } as SyncRow;
     const storedRow = this.rows.get(kind + id)?.row;
-    if (storedRow === undefined || updatedAt > storedRow.updatedAt) {
+    const refillsTombstone =
+      ['product', 'material'].includes(kind) && areRowsEqual({ ...row, fields: null }, storedRow);
+    if (storedRow === undefined || updatedAt > storedRow.updatedAt || refillsTombstone) {
       this.lastChangedAt = Math.max(now, this.lastChangedAt + 1);
       this.rows.delete(kind + id);
       this.rows.set(kind + id, { row, changedAt: this.lastChangedAt });
-    } else if (JSON.stringify(row) !== JSON.stringify(storedRow)) {
+    } else if (!areRowsEqual(row, storedRow)) {
       return { kind, id, status: 'stale', row: storedRow };
     }
     return { kind, id, status: 'applied' };

@@ -1,5 +1,7 @@
 /** The behaviour that the engine relies on, required of the stand-in and the real server alike. */
 import pino from 'pino';
+import { RECORD_KINDS } from '@/domain/records';
+import type { SessionResponse, SyncRow } from '@/domain/syncProtocol';
 import { createDatabasePool } from '../../server/db/pool';
 import { purgeDeletedRecords } from '../../server/sync/purge';
 import { MemorySyncServer } from '../support/memorySyncServer';
@@ -7,8 +9,6 @@ import { generateEmail } from '../support/serverApi';
 import { buildDeletion, buildEdit, buildEntries, buildRow } from '../support/serverRows';
 import { createHttpBackend, type SyncBackend } from '../support/syncBackend';
 import { startTestServer } from '../support/testServer';
-import { RECORD_KINDS } from '@/domain/records';
-import type { SessionResponse, SyncRow } from '@/domain/syncProtocol';
 
 interface Subject {
   backend: SyncBackend;
@@ -180,6 +180,16 @@ describe.each([
       { ...deletedEntry, fields: null },
       { ...business, fields: null },
     ]);
+  });
+
+  test('gives a purged product its fields back when its deletion is pushed again', async () => {
+    const product = buildDeletion(buildRow('product'));
+    await pushRow(product);
+    await subject.purgeAfterDays(31);
+
+    await pushRow(product);
+
+    expect((await pullRows()).rows).toEqual([product]);
   });
 
   test('does not purge a deleted product that a live entry names', async () => {

@@ -1,3 +1,6 @@
+import { RECORD_KINDS } from '@/domain/records';
+import { deleteBusiness } from '@/lib/db/businesses';
+import { deleteRecord } from '@/lib/db/localEdits';
 import {
   countRows,
   createGoal,
@@ -5,6 +8,7 @@ import {
   editRecord,
   insertEntries,
   listVisibleRecords,
+  readRecord,
 } from '../support/deviceRecords';
 import { DAY_MS } from '../support/memoryAccountStore';
 import type { MemorySyncServer } from '../support/memorySyncServer';
@@ -16,9 +20,6 @@ import {
   type TestDevice,
 } from '../support/testDevice';
 import { setUpGuest, setUpPhone, setUpTwoDevices } from './fixtures';
-import { RECORD_KINDS } from '@/domain/records';
-import { deleteBusiness } from '@/lib/db/businesses';
-import { deleteRecord } from '@/lib/db/localEdits';
 
 /** Asserts that `devices` and a newly signed-in one all show the same `recordCount` records. */
 async function expectSameRecords(
@@ -193,6 +194,20 @@ describe('a business that the tablet deleted', () => {
     await syncDevices(phone);
 
     await expectSameRecords(server, [phone], 7);
+  });
+
+  test('is restored with the names of its deleted products', async () => {
+    const { server, phone, tablet, businessId, product } = await setUpDeletion();
+    await deleteRecord(tablet.database, 'product', product.id);
+    await syncDevices(tablet);
+    await createRecord(phone, 'entry', { businessId });
+    server.advanceDays(90);
+
+    await syncDevices(phone);
+
+    expect(
+      await readRecord(await createSignedInDevice(server), 'product', product.id),
+    ).toMatchObject({ name: product.name, deletedAt: expect.any(String) });
   });
 
   test('returns whole to a device that purged it before the server did', async () => {

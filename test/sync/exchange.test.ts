@@ -1,3 +1,6 @@
+import { RECORD_KINDS } from '@/domain/records';
+import { deleteRecord, restoreRecord } from '@/lib/db/localEdits';
+import { recordCountsQuery, rejectedRowsQuery, unsyncedCountsQuery } from '@/lib/db/syncQueries';
 import {
   countRows,
   createGoal,
@@ -11,9 +14,6 @@ import {
 import { DAY_MS } from '../support/memoryAccountStore';
 import { createSignedInDevice, dropReply, dropRequest, syncDevices } from '../support/testDevice';
 import { setUpPhone, setUpTwoDevices } from './fixtures';
-import { RECORD_KINDS } from '@/domain/records';
-import { deleteRecord, restoreRecord } from '@/lib/db/localEdits';
-import { recordCountsQuery, rejectedRowsQuery, unsyncedCountsQuery } from '@/lib/db/syncQueries';
 
 test('all six kinds of record reach a second device', async () => {
   const { phone, tablet } = await setUpTwoDevices();
@@ -153,6 +153,23 @@ describe('pulled rows', () => {
     await syncDevices(phone);
 
     expect(await readRecord(phone, 'entry', id)).not.toBeNull();
+  });
+
+  test('a page that fails to commit is pulled again', async () => {
+    const { server, phone, tablet, businessId } = await setUpTwoDevices();
+    await insertEntries(tablet, 6, (index) => ({ businessId, amountCents: index + 1 }));
+    await syncDevices(tablet);
+    server.pageSize = 2;
+    await phone.connection.runScript(`
+      CREATE TRIGGER failInsert BEFORE INSERT ON entry WHEN NEW.amountCents = 4
+      BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
+    await phone.service.syncNow();
+    expect([phone.syncStatus, await countRows(phone, 'entry')]).toEqual(['failed', 3]);
+
+    await phone.connection.runScript('DROP TRIGGER failInsert');
+    await syncDevices(phone);
+
+    expect(await countRows(phone, 'entry')).toBe(7);
   });
 
   test('records that arrive in pages before their parents are kept', async () => {

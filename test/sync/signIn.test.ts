@@ -1,3 +1,12 @@
+import { accountQuery } from '@/lib/db/account';
+import {
+  businessUploadsQuery,
+  recordCountsQuery,
+  restoreProgressQuery,
+  syncSummaryQuery,
+  unsyncedCountsQuery,
+  uploadProgressQuery,
+} from '@/lib/db/syncQueries';
 import {
   countRows,
   createAllKinds,
@@ -14,15 +23,6 @@ import {
   TestDevice,
 } from '../support/testDevice';
 import { enableFakeTimers, holdNextReply, setUpGuest, setUpPhone } from './fixtures';
-import { accountQuery } from '@/lib/db/account';
-import {
-  businessUploadsQuery,
-  recordCountsQuery,
-  restoreProgressQuery,
-  syncSummaryQuery,
-  unsyncedCountsQuery,
-  uploadProgressQuery,
-} from '@/lib/db/syncQueries';
 
 async function expectUnchangedGuest(phone: TestDevice) {
   expect(await phone.runQuery(accountQuery)).toMatchObject({ isGuest: true });
@@ -133,7 +133,7 @@ describe('an upgrade', () => {
       expect(await listVisibleRecords(await createSignedInDevice(server))).toEqual(guestRecords);
       closeAllDevices();
     }
-    // Two steps each for four requests, five commits and one keychain write.
+    // Each request, commit and keychain write is two steps.
     expect(stepIndex).toBeGreaterThan(20);
   });
 
