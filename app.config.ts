@@ -5,6 +5,7 @@ import { version } from './package.json';
 const environmentSchema = z.object({
   SERVER_URL: z.url({ protocol: /^https$/, error: 'must be the https URL of the sync server' }),
   GOOGLE_WEB_CLIENT_ID: z.string('must be the OAuth web client id').min(1),
+  BUILD_NUMBER: z.coerce.number('must be a positive integer').int().positive().default(1),
 });
 
 const environment = environmentSchema.safeParse(process.env);
@@ -27,18 +28,23 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(environment.data.BUILD_NUMBER),
     supportsTablet: true,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: environment.data.BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/adaptiveIcon.png',
       monochromeImage: './assets/adaptiveIcon.png',
       backgroundColor: '#0F766E',
     },
+    // The template and the libraries declare these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.VIBRATE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -49,6 +55,10 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
+    // Built with Xcode 27 or later, an app without the UIScene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The text is English. On a right-to-left phone Android would mirror the layout, keypad included.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -7,20 +7,27 @@ import { toCalendarDate, toLocalDate } from '@/domain/calendar';
 import { useAppColorScheme, useColors } from '@/theme/colorScheme';
 import type { DatePickerProps } from './services';
 
-function AndroidDatePicker({
-  initialDate,
-  maximumDate,
-  onSelect,
-  onCancel,
-}: DatePickerProps): null {
+/** `DatePickerProps`, with each calendar day as a `Date` in the device's time zone. */
+interface NativePickerProps extends Pick<DatePickerProps, 'title' | 'onCancel'> {
+  value: Date;
+  maximumDate: Date | undefined;
+  onPick: (date: Date) => void;
+}
+
+function AndroidDatePicker({ value, maximumDate, onPick, onCancel }: NativePickerProps): null {
   // The library's component reopens the dialog on each render, which resets the user's choice.
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: toLocalDate(initialDate),
-      maximumDate: maximumDate === undefined ? undefined : toLocalDate(maximumDate),
-      onValueChange: (_, date) => onSelect(toCalendarDate(date)),
+      value,
+      maximumDate,
+      onValueChange: (_, date) => onPick(date),
       onDismiss: onCancel,
+      // The library drops an error that has no handler, which would leave the picker mounted.
+      onError(error) {
+        console.warn(error);
+        onCancel();
+      },
     }),
   );
   useEffect(() => {
@@ -33,33 +40,49 @@ function AndroidDatePicker({
 /** Waits for Done, because the calendar also reports a change when only its month is turned. */
 function IosDatePicker({
   title,
-  initialDate,
+  value,
   maximumDate,
-  onSelect,
+  onPick,
   onCancel,
-}: DatePickerProps): ReactNode {
+}: NativePickerProps): ReactNode {
   const colorScheme = useAppColorScheme();
   const colors = useColors();
-  const [date, setDate] = useState(() => toLocalDate(initialDate));
+  const [date, setDate] = useState(value);
   return (
     <Sheet title={title} onClose={onCancel}>
       <DateTimePicker
         mode="date"
         display="inline"
         value={date}
-        maximumDate={maximumDate === undefined ? undefined : toLocalDate(maximumDate)}
+        maximumDate={maximumDate}
         themeVariant={colorScheme}
         accentColor={colors.brand}
         onValueChange={(_, selectedDate) => setDate(selectedDate)}
         style={styles.calendar}
       />
       <SheetSection>
-        <Button label="Done" onPress={() => onSelect(toCalendarDate(date))} />
+        <Button label="Done" onPress={() => onPick(date)} />
       </SheetSection>
     </Sheet>
   );
 }
 
-export const PlatformDatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
+const NativePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
+
+export function PlatformDatePicker({
+  initialDate,
+  maximumDate,
+  onSelect,
+  ...props
+}: DatePickerProps): ReactNode {
+  return (
+    <NativePicker
+      {...props}
+      value={toLocalDate(initialDate)}
+      maximumDate={maximumDate === undefined ? undefined : toLocalDate(maximumDate)}
+      onPick={(date) => onSelect(toCalendarDate(date))}
+    />
+  );
+}
 
 const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
