@@ -1,0 +1,48 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { pressButton, pressElement } from './support/app';
+import {
+  expectEntryDate,
+  JUNE_3_TIMES,
+  openEntryDatePicker,
+  openExportDatePicker,
+  TIMESTAMPS,
+} from './support/datePicker';
+
+function getCalendar() {
+  return screen.UNSAFE_getByType('RNDateTimePicker');
+}
+
+function pickTime(time: Date) {
+  fireEvent(getCalendar(), 'change', { nativeEvent: { timestamp: time.getTime() } });
+}
+
+test("an entry's calendar opens on today and ends at tomorrow", async () => {
+  await openEntryDatePicker();
+
+  expect(getCalendar().props).toMatchObject({
+    date: TIMESTAMPS.today,
+    maximumDate: TIMESTAMPS.tomorrow,
+  });
+});
+
+test("an export's calendar has no maximum date", async () => {
+  await openExportDatePicker();
+
+  expect(getCalendar().props.maximumDate).toBeUndefined();
+});
+
+test.each(JUNE_3_TIMES)('picking %s and Done sets the local date', async (time) => {
+  await openEntryDatePicker();
+  pickTime(time);
+  await pressButton('Done');
+
+  expectEntryDate('Jun 3');
+});
+
+test('closing the calendar without Done keeps the date', async () => {
+  await openEntryDatePicker();
+  pickTime(JUNE_3_TIMES[0]);
+  await pressElement(within(screen.getByLabelText('Date')).getByLabelText('Close'));
+
+  expectEntryDate('Today');
+});
