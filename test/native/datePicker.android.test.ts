@@ -3,7 +3,6 @@ import { enterText, pressButton } from './support/app';
 import { takeConsoleMessages } from './support/consoleOutput';
 import {
   expectEntryDate,
-  JUNE_3_TIMES,
   openEntryDatePicker,
   openExportDatePicker,
   TIMESTAMPS,
@@ -29,8 +28,8 @@ test("an export's dialog has no maximum date", async () => {
   expect(datePickerModule.open.mock.lastCall[0].maximumDate).toBeUndefined();
 });
 
-test.each(JUNE_3_TIMES)('picking %s sets the local date', async (time) => {
-  datePickerModule.open.mockResolvedValue({ action: 'dateSetAction', timestamp: time.getTime() });
+test.each(TIMESTAMPS.june3)('picking timestamp %i sets the local date', async (timestamp) => {
+  datePickerModule.open.mockResolvedValue({ action: 'dateSetAction', timestamp });
   await openEntryDatePicker();
 
   expectEntryDate('Jun 3');

@@ -2,7 +2,6 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { pressButton, pressElement } from './support/app';
 import {
   expectEntryDate,
-  JUNE_3_TIMES,
   openEntryDatePicker,
   openExportDatePicker,
   TIMESTAMPS,
@@ -12,8 +11,8 @@ function getCalendar() {
   return screen.UNSAFE_getByType('RNDateTimePicker');
 }
 
-function pickTime(time: Date) {
-  fireEvent(getCalendar(), 'change', { nativeEvent: { timestamp: time.getTime() } });
+function pickTime(timestamp: number) {
+  fireEvent(getCalendar(), 'change', { nativeEvent: { timestamp } });
 }
 
 test("an entry's calendar opens on today and ends at tomorrow", async () => {
@@ -31,17 +30,20 @@ test("an export's calendar has no maximum date", async () => {
   expect(getCalendar().props.maximumDate).toBeUndefined();
 });
 
-test.each(JUNE_3_TIMES)('picking %s and Done sets the local date', async (time) => {
-  await openEntryDatePicker();
-  pickTime(time);
-  await pressButton('Done');
+test.each(TIMESTAMPS.june3)(
+  'picking timestamp %i and Done sets the local date',
+  async (timestamp) => {
+    await openEntryDatePicker();
+    pickTime(timestamp);
+    await pressButton('Done');
 
-  expectEntryDate('Jun 3');
-});
+    expectEntryDate('Jun 3');
+  },
+);
 
 test('closing the calendar without Done keeps the date', async () => {
   await openEntryDatePicker();
-  pickTime(JUNE_3_TIMES[0]);
+  pickTime(TIMESTAMPS.june3[0]);
   await pressElement(within(screen.getByLabelText('Date')).getByLabelText('Close'));
 
   expectEntryDate('Today');

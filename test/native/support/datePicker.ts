@@ -5,10 +5,9 @@ import { seedGuest } from './records';
 export const TIMESTAMPS = {
   today: new Date(2026, 5, 15).getTime(),
   tomorrow: new Date(2026, 5, 16).getTime(),
+  /** In any time zone but UTC, one of these falls on another UTC date. */
+  june3: [new Date(2026, 5, 3, 0, 0).getTime(), new Date(2026, 5, 3, 23, 59).getTime()],
 };
-
-/** In any time zone but UTC, one of these falls on another UTC date. */
-export const JUNE_3_TIMES = [new Date(2026, 5, 3, 0, 0), new Date(2026, 5, 3, 23, 59)];
 
 export async function openEntryDatePicker() {
   await seedGuest();

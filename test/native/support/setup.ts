@@ -42,11 +42,10 @@ jest.mock('expo-crypto', () => {
 // React Native sets this at startup. Without it, the router acts as if it were rendering on a server.
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });
 
-globalThis.fetch = native.fetchMock;
-
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2026, 5, 15, 12) });
   jest.clearAllMocks();
   native.secureValues.clear();
-  native.fetchMock.mockRejectedValue(new TypeError('Network request failed'));
+  // Assigned for each test, because loading another copy of `expo` installs its own fetch.
+  globalThis.fetch = native.fetchMock.mockRejectedValue(new TypeError('Network request failed'));
 });
