@@ -1,6 +1,4 @@
 /** Creates and inspects the records of a `TestDevice`. */
-import { buildRow } from './serverRows';
-import type { TestDevice } from './testDevice';
 import { deriveGoalId, deriveProductMaterialId } from '@/domain/derivedIds';
 import {
   listFieldNames,
@@ -13,6 +11,8 @@ import {
 import { selectSingleRow } from '@/lib/db/connection';
 import { saveRecord } from '@/lib/db/localEdits';
 import { buildBusinessCondition, findRecord, upsertRecords } from '@/lib/db/recordTable';
+import { buildRow } from './serverRows';
+import type { TestDevice } from './testDevice';
 
 /** Saves a valid record of `kind` as the user would. `fields` overrides the default values. */
 export function createRecord<Kind extends RecordKind>(

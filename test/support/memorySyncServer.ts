@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, MemoryAccountStore } from './memoryAccountStore';
 import {
   MAX_PUSH_BYTE_COUNT,
   MAX_PUSH_ROW_COUNT,
@@ -7,6 +6,7 @@ import {
   type SessionResponse,
 } from '@/domain/syncProtocol';
 import { ApiError, type SyncApi } from '@/lib/sync/syncApi';
+import { DAY_MS, MemoryAccountStore } from './memoryAccountStore';
 
 interface ServerAccount {
   id: string;

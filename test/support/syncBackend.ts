@@ -1,8 +1,8 @@
-import { DAY_MS } from './memoryAccountStore';
-import { createCredential } from './serverApi';
 import type { SessionRequest } from '@/domain/syncProtocol';
 import { createHttpSyncApi } from '@/lib/sync/httpSyncApi';
 import type { SyncApi } from '@/lib/sync/syncApi';
+import { DAY_MS } from './memoryAccountStore';
+import { createCredential } from './serverApi';
 
 /** A server that test devices sync with, and the clock that they share. */
 export interface SyncBackend {

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createTestDatabase, openNodeConnection } from './nodeSqlite';
-import type { SyncBackend } from './syncBackend';
 import type { PushRequest } from '@/domain/syncProtocol';
 import { createAccountService } from '@/lib/account/accountService';
 import type { TokenStore } from '@/lib/account/tokenCache';
@@ -9,6 +7,8 @@ import { createGuestAccount } from '@/lib/db/account';
 import type { Database } from '@/lib/db/database';
 import { runQuery, type Query } from '@/lib/db/query';
 import type { SyncApi } from '@/lib/sync/syncApi';
+import { createTestDatabase, openNodeConnection } from './nodeSqlite';
+import type { SyncBackend } from './syncBackend';
 
 export const OWNER_EMAIL = 'owner@example.com';
 export const OTHER_EMAIL = 'other@example.com';

@@ -1,3 +1,7 @@
+import { RECORD_KINDS, type RecordKind, type StoredRecord } from '@/domain/records';
+import { deleteBusiness } from '@/lib/db/businesses';
+import { deleteRecord, restoreRecord } from '@/lib/db/localEdits';
+import { buildBusinessCondition } from '@/lib/db/recordTable';
 import {
   createGoal,
   createLink,
@@ -7,10 +11,6 @@ import {
 } from '../support/deviceRecords';
 import type { TestDevice } from '../support/testDevice';
 import type { SeededRandom } from './seededRandom';
-import { RECORD_KINDS, type RecordKind, type StoredRecord } from '@/domain/records';
-import { deleteBusiness } from '@/lib/db/businesses';
-import { deleteRecord, restoreRecord } from '@/lib/db/localEdits';
-import { buildBusinessCondition } from '@/lib/db/recordTable';
 
 /** A version of a record that a user's edit or deletion committed on some device. */
 export interface Save {

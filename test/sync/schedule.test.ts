@@ -1,7 +1,7 @@
+import { unsyncedCountsQuery } from '@/lib/db/syncQueries';
 import { createRecord, insertEntries } from '../support/deviceRecords';
 import type { TestDevice } from '../support/testDevice';
 import { enableFakeTimers, holdNextReply, setUpPhone } from './fixtures';
-import { unsyncedCountsQuery } from '@/lib/db/syncQueries';
 
 beforeEach(enableFakeTimers);
 

@@ -1,3 +1,6 @@
+import { RECORD_KINDS } from '@/domain/records';
+import type { AccountSwitch } from '@/lib/account/types';
+import { accountQuery, createGuestAccount } from '@/lib/db/account';
 import {
   countRows,
   createAllKinds,
@@ -21,9 +24,6 @@ import {
   setUpPhone,
   setUpTwoDevices,
 } from './fixtures';
-import { RECORD_KINDS } from '@/domain/records';
-import type { AccountSwitch } from '@/lib/account/types';
-import { accountQuery, createGuestAccount } from '@/lib/db/account';
 
 async function expectEmptyDevice(device: TestDevice) {
   for (const table of [...RECORD_KINDS, 'dailyTotal', 'account', 'syncCursor', 'archivedRecord']) {

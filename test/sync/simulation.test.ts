@@ -1,3 +1,5 @@
+import { listFieldNames } from '@/domain/records';
+import { unsyncedCountsQuery } from '@/lib/db/syncQueries';
 import { listVisibleRecords, type VisibleRecord } from '../support/deviceRecords';
 import { MemorySyncServer } from '../support/memorySyncServer';
 import { createHttpBackend, type SyncBackend } from '../support/syncBackend';
@@ -5,8 +7,6 @@ import { closeAllDevices } from '../support/testDevice';
 import { startTestServer, type TestServer } from '../support/testServer';
 import type { Save } from './randomEdits';
 import { Simulation } from './simulation';
-import { listFieldNames } from '@/domain/records';
-import { unsyncedCountsQuery } from '@/lib/db/syncQueries';
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 60);

@@ -2,6 +2,8 @@
  * Three devices of one account run the real engine through random edits and failures. Everything
  * random comes from the seed, so a failing seed fails again.
  */
+import type { RecordKind } from '@/domain/records';
+import { createGuestAccount } from '@/lib/db/account';
 import { createAllKinds, listVisibleRecords } from '../support/deviceRecords';
 import { DAY_MS } from '../support/memoryAccountStore';
 import type { SyncBackend } from '../support/syncBackend';
@@ -15,8 +17,6 @@ import {
 } from '../support/testDevice';
 import { applyRandomEdit, type Save } from './randomEdits';
 import { SeededRandom } from './seededRandom';
-import type { RecordKind } from '@/domain/records';
-import { createGuestAccount } from '@/lib/db/account';
 
 const ACTIONS_PER_PHASE = 14;
 const CLOCK_OFFSETS_MS = [0, 0, 365 * DAY_MS, -365 * DAY_MS];

@@ -1,9 +1,9 @@
-import { listVisibleRecords } from '../support/deviceRecords';
-import { dropReply, syncDevices, type Interceptor } from '../support/testDevice';
-import { enableFakeTimers, holdNextReply, setUpPhone } from './fixtures';
 import { createAuthorizer } from '@/lib/account/authorizer';
 import { createTokenCache } from '@/lib/account/tokenCache';
 import { ApiError } from '@/lib/sync/syncApi';
+import { listVisibleRecords } from '../support/deviceRecords';
+import { dropReply, syncDevices, type Interceptor } from '../support/testDevice';
+import { enableFakeTimers, holdNextReply, setUpPhone } from './fixtures';
 
 async function setUpExpiredToken() {
   const fixture = await setUpPhone();

@@ -4,17 +4,6 @@
  * The database says who owns the records. Tokens are stored before it names their account and are
  * cleared after it stops doing so. A crash in between leaves only stray tokens, which `start` discards.
  */
-import { createAuthorizer, extractTokens, revokeTokens } from './authorizer';
-import { requestSession } from './requestSession';
-import { createSerialQueue } from './serialQueue';
-import { createTokenCache } from './tokenCache';
-import type {
-  AccountService,
-  AccountServiceDependencies,
-  DeleteAccountOutcome,
-  SignInOutcome,
-  SignOutOutcome,
-} from './types';
 import type { Account } from '@/domain/records';
 import type { SessionResponse } from '@/domain/syncProtocol';
 import { accountQuery } from '@/lib/db/account';
@@ -26,6 +15,17 @@ import { REQUEST_TIMEOUT_MS } from '@/lib/sync/requestLimits';
 import { hasErrorCode } from '@/lib/sync/syncApi';
 import { createSyncEngine } from '@/lib/sync/syncEngine';
 import { runWithTimeout } from '@/lib/sync/timeout';
+import { createAuthorizer, extractTokens, revokeTokens } from './authorizer';
+import { requestSession } from './requestSession';
+import { createSerialQueue } from './serialQueue';
+import { createTokenCache } from './tokenCache';
+import type {
+  AccountService,
+  AccountServiceDependencies,
+  DeleteAccountOutcome,
+  SignInOutcome,
+  SignOutOutcome,
+} from './types';
 
 const SIGN_OUT_SYNC_TIMEOUT_MS = 5_000;
 

@@ -1,10 +1,10 @@
 /** Supplies requests with an access token, and refreshes it when the server refuses it. */
-import type { TokenCache, Tokens } from './tokenCache';
 import type { SessionResponse } from '@/domain/syncProtocol';
 import { SignInRequiredError, type Authorizer } from '@/lib/sync/authorization';
 import { REQUEST_TIMEOUT_MS } from '@/lib/sync/requestLimits';
 import { hasErrorCode, hasErrorStatus, isRefusal, type SyncApi } from '@/lib/sync/syncApi';
 import { runWithTimeout } from '@/lib/sync/timeout';
+import type { TokenCache, Tokens } from './tokenCache';
 
 export function extractTokens({ account, accessToken, refreshToken }: SessionResponse): Tokens {
   return { accountId: account.id, accessToken, refreshToken };

@@ -1,7 +1,7 @@
-import type { AccountServiceDependencies, SignInFailure } from './types';
 import type { SessionResponse } from '@/domain/syncProtocol';
 import { isRefusal } from '@/lib/sync/syncApi';
 import { runWithTimeout, TimeoutError } from '@/lib/sync/timeout';
+import type { AccountServiceDependencies, SignInFailure } from './types';
 
 const SIGN_IN_TIMEOUT_MS = 10_000;
 

@@ -1,10 +1,10 @@
 /** The public API of accounts and sync. Its live queries are in `lib/db/syncQueries.ts`. */
 import type { StoreApi } from 'zustand/vanilla';
-import type { TokenStore } from './tokenCache';
 import type { SessionRequest } from '@/domain/syncProtocol';
 import type { Database } from '@/lib/db/database';
 import type { SyncApi } from '@/lib/sync/syncApi';
 import type { SyncStatusState } from '@/lib/sync/syncStatus';
+import type { TokenStore } from './tokenCache';
 
 export interface AccountServiceDependencies {
   database: Database;

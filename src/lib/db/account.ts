@@ -1,7 +1,7 @@
+import type { Account } from '@/domain/records';
 import { selectFirstRow } from './connection';
 import type { Database } from './database';
 import { defineQuery } from './query';
-import type { Account } from '@/domain/records';
 
 /** The device's account, or null before the user has left Welcome. */
 export const accountQuery = defineQuery(['account'], async (sql): Promise<Account | null> => {

@@ -1,4 +1,6 @@
 /** Undoes a business's deletion when it would hide an entry that the deleting device never saw. */
+import { computeNextUpdatedAt, RECORD_KINDS, type RecordVersion } from '@/domain/records';
+import type { SyncRow } from '@/domain/syncProtocol';
 import { selectFirstRow, type SqlConnection } from './connection';
 import {
   listRestoredBusinesses,
@@ -9,8 +11,6 @@ import {
 import { isPastRetention } from './purge';
 import { buildBusinessCondition, findRecord } from './recordTable';
 import { findSyncCursor } from './syncCursor';
-import { computeNextUpdatedAt, RECORD_KINDS, type RecordVersion } from '@/domain/records';
-import type { SyncRow } from '@/domain/syncProtocol';
 
 type Deletion = Pick<RecordVersion, 'id' | 'updatedAt'>;
 

@@ -1,12 +1,12 @@
 /** Changes of the account that owns the record tables. Each one is a single transaction. */
+import { RECORD_KINDS } from '@/domain/records';
+import type { SessionResponse } from '@/domain/syncProtocol';
 import { accountQuery } from './account';
 import type { SqlConnection } from './connection';
 import type { Database, TableName } from './database';
 import { listStoredColumns } from './recordTable';
 import { countLiveBusinesses, countUnsyncedRows } from './rowCounts';
 import { updateSyncCursor } from './syncCursor';
-import { RECORD_KINDS } from '@/domain/records';
-import type { SessionResponse } from '@/domain/syncProtocol';
 
 const ALL_TABLES: readonly TableName[] = ['account', 'syncCursor', ...RECORD_KINDS];
 

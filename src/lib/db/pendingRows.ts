@@ -1,8 +1,4 @@
 /** Reads the rows that await upload, and stores the server's result for each. */
-import { restoreBusinessesWithPendingEntries } from './businessRestoration';
-import { selectSingleRow, type SqlConnection } from './connection';
-import { findRecord, upsertRecords } from './recordTable';
-import { applyServerRows, serializeVersions, VERSION_TABLE } from './serverRows';
 import {
   computeNextUpdatedAt,
   listFieldNames,
@@ -10,6 +6,10 @@ import {
   type RecordKind,
 } from '@/domain/records';
 import type { PushResult, SyncRow } from '@/domain/syncProtocol';
+import { restoreBusinessesWithPendingEntries } from './businessRestoration';
+import { selectSingleRow, type SqlConnection } from './connection';
+import { findRecord, upsertRecords } from './recordTable';
+import { applyServerRows, serializeVersions, VERSION_TABLE } from './serverRows';
 
 // A business's deletion waits for the entries saved before it. Were it acknowledged first, they
 // would look like sales made after the deletion, and restore the business.

@@ -1,10 +1,10 @@
 /** Removes soft-deleted rows once the retention period has passed. */
+import { RECORD_KINDS, type RecordKind } from '@/domain/records';
+import { DELETION_RETENTION_DAYS } from '@/domain/syncProtocol';
 import { accountQuery } from './account';
 import type { SqlConnection } from './connection';
 import { trackDeletedBusiness } from './deletedBusinesses';
 import { buildBusinessCondition } from './recordTable';
-import { RECORD_KINDS, type RecordKind } from '@/domain/records';
-import { DELETION_RETENTION_DAYS } from '@/domain/syncProtocol';
 
 const RETENTION_MS = DELETION_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 const KINDS_CHILDREN_FIRST = [...RECORD_KINDS].reverse();

@@ -1,7 +1,7 @@
 /** Reads and writes whole records of any kind. Each kind's table is named after it. */
-import { selectFirstRow, type SqlConnection, type SqlValue } from './connection';
 import { listFieldNames, type RecordKind, type StoredRecord } from '@/domain/records';
 import { normalizeForSearch } from '@/domain/text';
+import { selectFirstRow, type SqlConnection, type SqlValue } from './connection';
 
 const METADATA_COLUMNS = ['id', 'updatedAt', 'deletedAt', 'syncState', 'syncedAt', 'syncError'];
 

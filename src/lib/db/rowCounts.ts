@@ -1,5 +1,5 @@
-import { selectSingleRow, type SqlConnection } from './connection';
 import { RECORD_KINDS, type SyncState } from '@/domain/records';
+import { selectSingleRow, type SqlConnection } from './connection';
 
 export interface UnsyncedCounts {
   /** Rows that the server does not have yet, rejected ones included. */

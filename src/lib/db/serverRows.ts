@@ -1,4 +1,6 @@
 /** Stores the rows that the server sends, inside the caller's transaction. */
+import { RECORD_KINDS, type RecordKind, type StoredRecord } from '@/domain/records';
+import type { PullResponse, SyncRow } from '@/domain/syncProtocol';
 import {
   reconcileRestoredBusinesses,
   resolveBusinessDeletion,
@@ -8,8 +10,6 @@ import {
 import type { SqlConnection } from './connection';
 import { upsertRecords } from './recordTable';
 import { updateSyncCursor, type SyncCursor } from './syncCursor';
-import { RECORD_KINDS, type RecordKind, type StoredRecord } from '@/domain/records';
-import type { PullResponse, SyncRow } from '@/domain/syncProtocol';
 
 /** A subquery with the `id` and `updatedAt` of many rows, so that one statement updates them all. */
 export const VERSION_TABLE =

@@ -1,11 +1,11 @@
 /** The live queries behind the account and sync screens. None scans the entry table. */
+import { RECORD_KINDS, type RecordKind } from '@/domain/records';
 import { selectSingleRow } from './connection';
 import type { TableName } from './database';
 import { defineQuery, type Page } from './query';
 import { buildBusinessCondition } from './recordTable';
 import { countLiveBusinesses, countUnsyncedRows, type UnsyncedCounts } from './rowCounts';
 import { findSyncCursor } from './syncCursor';
-import { RECORD_KINDS, type RecordKind } from '@/domain/records';
 
 const SYNC_TABLES: readonly TableName[] = ['syncCursor', ...RECORD_KINDS];
 

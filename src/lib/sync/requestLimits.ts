@@ -1,5 +1,5 @@
-import { TimeoutError } from './timeout';
 import { MAX_PUSH_BYTE_COUNT, MAX_PUSH_ROW_COUNT, type SyncRow } from '@/domain/syncProtocol';
+import { TimeoutError } from './timeout';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
 const MAX_REQUEST_TIMEOUT_MS = 240_000;

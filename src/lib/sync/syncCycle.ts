@@ -2,10 +2,6 @@
  * One sync: pull every change, push every pending row, then record the time. Each response is
  * stored in its own transaction, so a cycle can stop anywhere and the next one continues from there.
  */
-import type { Authorizer } from './authorization';
-import { truncateToByteLimit, type RequestLimits } from './requestLimits';
-import type { SyncApi } from './syncApi';
-import { runWithTimeout } from './timeout';
 import { RECORD_KINDS, type RecordKind } from '@/domain/records';
 import type { PullResponse, PushResponse, SyncRow } from '@/domain/syncProtocol';
 import type { SqlConnection } from '@/lib/db/connection';
@@ -13,6 +9,10 @@ import type { Database } from '@/lib/db/database';
 import { applyPushResults, listPendingRows } from '@/lib/db/pendingRows';
 import { applyPulledPage } from '@/lib/db/serverRows';
 import { findSyncCursor, updateSyncCursor, type SyncCursor } from '@/lib/db/syncCursor';
+import type { Authorizer } from './authorization';
+import { truncateToByteLimit, type RequestLimits } from './requestLimits';
+import type { SyncApi } from './syncApi';
+import { runWithTimeout } from './timeout';
 
 export interface SyncContext {
   accountId: string;

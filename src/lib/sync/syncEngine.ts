@@ -1,14 +1,14 @@
 /** Connects the sync cycle and the purge to their triggers, for the account that is on the device. */
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { RECORD_KINDS, type Account } from '@/domain/records';
+import type { Database, TableName } from '@/lib/db/database';
+import { purgeExpiredDeletions } from '@/lib/db/purge';
 import { SignInRequiredError, type Authorizer } from './authorization';
 import { RequestLimits } from './requestLimits';
 import { createSyncScheduler, type SyncScheduler } from './scheduler';
 import { hasErrorCode, type SyncApi } from './syncApi';
 import { runSyncCycle } from './syncCycle';
 import type { SyncStatusState } from './syncStatus';
-import { RECORD_KINDS, type Account } from '@/domain/records';
-import type { Database, TableName } from '@/lib/db/database';
-import { purgeExpiredDeletions } from '@/lib/db/purge';
 
 interface SyncEngineDependencies {
   database: Database;
