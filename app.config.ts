@@ -2,17 +2,31 @@ import type { ExpoConfig } from 'expo/config';
 import * as z from 'zod';
 import { version } from './package.json';
 
-const environmentSchema = z.object({
-  SERVER_URL: z.url({ protocol: /^https$/, error: 'must be the https URL of the sync server' }),
-  GOOGLE_WEB_CLIENT_ID: z.string('must be the OAuth web client id').min(1),
-  BUILD_NUMBER: z.coerce.number('must be a positive integer').int().positive().default(1),
-});
+// The .invalid domain is reserved and never resolves, so nothing can be sent there.
+const UNSET_SERVER_URL = 'https://unset.invalid';
+
+const environmentSchema = z
+  .object({
+    SERVER_URL: z
+      .url({ protocol: /^https$/, error: 'must be the https URL of the sync server' })
+      .default(UNSET_SERVER_URL),
+    GOOGLE_WEB_CLIENT_ID: z.string().default(''),
+    BUILD_NUMBER: z.coerce.number('must be a positive integer').int().positive().default(1),
+  })
+  .refine(
+    (settings) => settings.SERVER_URL === UNSET_SERVER_URL || settings.GOOGLE_WEB_CLIENT_ID !== '',
+    'GOOGLE_WEB_CLIENT_ID is required when SERVER_URL is set',
+  );
 
 const environment = environmentSchema.safeParse(process.env);
 if (!environment.success) {
   throw new Error(
     `Invalid build settings (see docs/phone.md):\n${z.prettifyError(environment.error)}`,
   );
+}
+
+if (environment.data.SERVER_URL === UNSET_SERVER_URL) {
+  console.warn('SERVER_URL is not set: this build works for a guest, and cannot sign in.');
 }
 
 const APPLICATION_ID = 'com.tallytent.app';

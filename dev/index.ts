@@ -8,7 +8,11 @@ import { seedFromQueryString } from './sample/seedFromQueryString';
 import { SERVER_URL_STORAGE_KEY } from './serverUrlOverride';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserSharing } from './standIns/browserSharing';
-import { localStorageTokenStore, subscribeToBrowserConnectivity } from './standIns/browserState';
+import {
+  applyBrowserAppearance,
+  localStorageTokenStore,
+  subscribeToBrowserConnectivity,
+} from './standIns/browserState';
 import { createTestIdentity } from './standIns/testIdentity';
 
 const serverUrl =
@@ -23,6 +27,7 @@ async function startPreview(): Promise<void> {
     openConnection: openSqliteConnection,
     generateId: randomUUID,
     subscribeToConnectivity: subscribeToBrowserConnectivity,
+    applyAppearance: applyBrowserAppearance,
     playHapticTick,
     identity: createTestIdentity(serverUrl),
     tokenStore: localStorageTokenStore,

@@ -1,4 +1,5 @@
 import type { TokenStore } from '@/lib/account/tokenCache';
+import type { Preferences } from '@/store/preferences';
 
 const TOKEN_STORAGE_KEY = 'tallytent.tokens';
 
@@ -16,4 +17,8 @@ export function subscribeToBrowserConnectivity(listener: (isOnline: boolean) => 
   window.addEventListener('offline', reportState, { signal: subscription.signal });
   reportState();
   return () => subscription.abort();
+}
+
+export function applyBrowserAppearance(appearance: Preferences['appearance']): void {
+  document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
 }

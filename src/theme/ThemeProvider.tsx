@@ -4,8 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as paperDefaults,
   ThemeProvider as PaperThemeProvider,
   type MD3Theme,
 } from 'react-native-paper';
@@ -14,15 +13,15 @@ import { ColorSchemeContext, useAppColorScheme } from './colorScheme';
 import { COLORS, FONT_FAMILIES, type ColorScheme } from './tokens';
 
 function createPaperTheme(scheme: ColorScheme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = COLORS[scheme];
   return {
-    ...baseTheme,
+    ...paperDefaults,
+    dark: scheme === 'dark',
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...paperDefaults.colors,
       primary: colors.brand,
       onPrimary: colors.onFill,
       background: colors.page,

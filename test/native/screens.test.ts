@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { advanceTime, launchApp, openTab, pressButton, pressKeypadKeys } from './support/app';
+import {
+  getTab,
+  advanceTime,
+  launchApp,
+  openTab,
+  pressButton,
+  pressKeypadKeys,
+} from './support/app';
 import { hideKeyboard, showKeyboard } from './support/deviceEvents';
 import { splashScreenModule } from './support/nativeModules';
 import { seedGuest } from './support/records';
@@ -40,7 +47,7 @@ describe('with three years of records', () => {
     await launchApp();
     await openTab(tabName);
 
-    expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
+    expect(getTab(tabName)).toBeSelected();
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
@@ -93,9 +100,7 @@ test('the tabs stay inside the safe area', async () => {
   reportSafeAreaInsets();
 
   expect(sumAncestorPadding(screen.getByLabelText('Settings'), 'paddingTop')).toBe(INSETS.top);
-  expect(sumAncestorPadding(screen.getByRole('tab', { name: 'Goals' }), 'paddingBottom')).toBe(
-    INSETS.bottom,
-  );
+  expect(sumAncestorPadding(getTab('Goals'), 'paddingBottom')).toBe(INSETS.bottom);
 });
 
 describe('the entry form', () => {

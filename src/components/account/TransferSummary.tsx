@@ -30,14 +30,11 @@ export function TransferSummary({ icon, title, children }: TransferSummaryProps)
   return (
     <View style={[layout.stack, styles.summary]}>
       <IconBadge name={icon} size={64} />
-      <Text
-        variant="headline"
-        role="heading"
-        aria-live="polite"
-        maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
-      >
-        {title}
-      </Text>
+      <View aria-live="polite">
+        <Text variant="headline" role="heading" maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}>
+          {title}
+        </Text>
+      </View>
       <Text color="muted">{contactEmail ? `Signed in as ${contactEmail}` : 'Signed in'}</Text>
       {children}
       {problem && <WarningMessage text={problem} />}

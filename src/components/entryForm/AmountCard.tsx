@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { ErrorMessage } from '@/components/ui/Messages';
@@ -15,12 +15,12 @@ import type { EntryFormState } from './useEntryForm';
 
 const INPUT_WIDTH_SHARE = 0.62;
 
-interface AmountCardProps {
-  form: EntryFormState;
-  isKeyboardVisible: boolean;
+/** Android keeps another field's keyboard open when focus moves to a field that wants none. */
+function closeAndroidKeyboard(): void {
+  if (Platform.OS === 'android' && Keyboard.isVisible()) Keyboard.dismiss();
 }
 
-export function AmountCard({ form, isKeyboardVisible }: AmountCardProps): ReactNode {
+export function AmountCard({ form }: { form: EntryFormState }): ReactNode {
   const { draft, input, errors, updateDraft } = form;
   const styles = useStyles();
   const colors = useColors();
@@ -74,7 +74,7 @@ export function AmountCard({ form, isKeyboardVisible }: AmountCardProps): ReactN
             inputMode="none"
             showSoftInputOnFocus={false}
             selectTextOnFocus
-            onFocus={() => isKeyboardVisible && Keyboard.dismiss()}
+            onFocus={closeAndroidKeyboard}
             onChangeText={(text) => updateDraft((current) => applyAmountText(current, text))}
             onSubmitEditing={form.saveAndClose}
             style={[StyleSheet.absoluteFill, styles.input, { fontSize }]}

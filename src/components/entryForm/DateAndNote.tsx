@@ -15,11 +15,18 @@ interface DateAndNoteProps {
   date: string | null;
   note: string;
   error: string | undefined;
+  onNoteFocusChange: (isFocused: boolean) => void;
   updateDraft: EntryFormState['updateDraft'];
 }
 
 /** One row for both fields. Tapping the date swaps the row for the date choices. */
-export function DateAndNote({ date, note, error, updateDraft }: DateAndNoteProps): ReactNode {
+export function DateAndNote({
+  date,
+  note,
+  error,
+  onNoteFocusChange,
+  updateDraft,
+}: DateAndNoteProps): ReactNode {
   const { DatePicker } = useServices();
   const today = useToday();
   const [mode, setMode] = useState<'fields' | 'choices' | 'picker'>('fields');
@@ -57,6 +64,8 @@ export function DateAndNote({ date, note, error, updateDraft }: DateAndNoteProps
           label="Note"
           isLabelHidden
           value={note}
+          onFocus={() => onNoteFocusChange(true)}
+          onBlur={() => onNoteFocusChange(false)}
           onChangeText={(text) => updateDraft((draft) => ({ ...draft, note: text }))}
           style={layout.fill}
         />

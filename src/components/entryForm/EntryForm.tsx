@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
@@ -45,6 +45,14 @@ export function EntryForm({ data, parameters }: EntryFormProps): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height - insets.top - insets.bottom < FULL_LAYOUT_HEIGHT * fontScale;
 
+  const scrollView = useRef<ScrollView>(null);
+  const isNoteFocused = useRef(false);
+
+  // The note is the last field, so the keyboard would cover it on a short phone.
+  function revealFocusedNote(): void {
+    if (isNoteFocused.current) scrollView.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <Screen
       header={
@@ -79,11 +87,13 @@ export function EntryForm({ data, parameters }: EntryFormProps): ReactNode {
       }
     >
       <ScrollView
+        ref={scrollView}
+        onLayout={revealFocusedNote}
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.fields}
         testID="entry-fields"
       >
-        <AmountCard form={form} isKeyboardVisible={isKeyboardVisible} />
+        <AmountCard form={form} />
         {draft.type === 'earning' && (
           <ProductChips
             suggestedProducts={data.suggestedProducts}
@@ -109,6 +119,9 @@ export function EntryForm({ data, parameters }: EntryFormProps): ReactNode {
         <DateAndNote
           date={draft.date}
           note={draft.note}
+          onNoteFocusChange={(isFocused) => {
+            isNoteFocused.current = isFocused;
+          }}
           error={errors.date ?? errors.note}
           updateDraft={updateDraft}
         />

@@ -4,6 +4,7 @@ import { useDeviceEvents } from '@/lib/hooks/useDeviceEvents';
 import { RuntimeContext } from '@/lib/hooks/useRuntime';
 import { createRuntime, type Runtime } from '@/lib/runtime';
 import type { Services } from '@/lib/services/services';
+import { usePreferences } from '@/store/preferences';
 import { loadFonts } from '@/theme/fonts';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -51,6 +52,8 @@ function RuntimeProvider({
   children,
 }: PropsWithChildren<{ runtime: Runtime }>): ReactNode {
   useDeviceEvents(runtime);
+  const appearance = usePreferences((preferences) => preferences.appearance);
+  useEffect(() => runtime.services.applyAppearance(appearance), [runtime, appearance]);
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,6 +14,9 @@ export const TABS: readonly { routeName: string; label: string; icon: IconName }
   { routeName: 'analytics', label: 'Analytics', icon: 'chart-bar' },
   { routeName: 'goals', label: 'Goals', icon: 'flag-outline' },
 ];
+
+// VoiceOver has no trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 // The narrowest bar in which the five labels fit unscaled.
 const MIN_BAR_WIDTH = 320;
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}
             style={[styles.tab, isSelected && styles.selectedTab]}

@@ -11,9 +11,11 @@ export function ErrorMessage({ text }: { text: string | undefined }): ReactNode 
   useAnnouncement(text);
   if (text === undefined) return null;
   return (
-    <Text variant="control" color="expense" role="alert" aria-live="polite">
-      {text}
-    </Text>
+    <View aria-live="polite">
+      <Text variant="control" color="expense" role="alert">
+        {text}
+      </Text>
+    </View>
   );
 }
 

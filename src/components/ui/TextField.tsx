@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { useAppColorScheme } from '@/theme/colorScheme';
 import { layout } from '@/theme/layout';
 import { RADIUS, TEXT_VARIANTS } from '@/theme/tokens';
 import { ErrorMessage } from './Messages';
@@ -24,7 +23,6 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const colorScheme = useAppColorScheme();
   return (
     <View style={[layout.tightStack, style]}>
       {!isLabelHidden && <FieldLabel text={label} />}
@@ -34,7 +32,6 @@ export function TextField({
         aria-label={label}
         placeholder={isLabelHidden ? label : undefined}
         error={error !== undefined}
-        keyboardAppearance={colorScheme}
         returnKeyType="done"
         outlineStyle={styles.outline}
         style={styles.input}

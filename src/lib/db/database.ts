@@ -27,10 +27,12 @@ export interface Database extends DatabaseEnvironment {
 }
 
 // synchronous = FULL syncs the log on each commit, so a confirmed save survives a power loss.
+// On iOS that also takes fullfsync, because fsync there does not flush the drive's cache.
 // A negative cache_size is in KiB: 64 MiB holds 100,000 entries with their indexes.
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON;
   PRAGMA cache_size = -65536;
   PRAGMA temp_store = MEMORY;
   PRAGMA foreign_keys = ON;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 import { getBuildSettings } from './buildSettings';
 import { subscribeToConnectivity } from './connectivity';
 import { playHapticTick } from './haptics';
@@ -14,6 +15,8 @@ export const phoneServices: Services = {
   openConnection: openSqliteConnection,
   generateId: randomUUID,
   subscribeToConnectivity,
+  applyAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   playHapticTick,
   identity: platformIdentity,
   tokenStore: secureTokenStore,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { SessionRequest } from '@/domain/syncProtocol';
 import type { TokenStore } from '@/lib/account/tokenCache';
 import type { SqlConnection } from '@/lib/db/connection';
+import type { Preferences } from '@/store/preferences';
 
 export interface DatePickerProps {
   title: string;
@@ -35,6 +36,8 @@ export interface Services {
   generateId: () => string;
   /** Calls `listener` with the current state and on each change. Returns the unsubscriber. */
   subscribeToConnectivity: (listener: (isOnline: boolean) => void) => () => void;
+  /** Applies the user's choice to what the system draws, such as keyboards and dialogs. */
+  applyAppearance: (appearance: Preferences['appearance']) => void;
   playHapticTick: () => void;
   identity: IdentityService;
   tokenStore: TokenStore;

@@ -2,6 +2,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { phoneServices } from '@/lib/services/phoneServices';
 import { dismissSnackbar } from '@/store/snackbar';
@@ -38,7 +39,7 @@ export function pressButton(name: string | RegExp) {
 }
 
 export function openTab(name: string) {
-  return pressElement(screen.getByRole('tab', { name }));
+  return pressElement(getTab(name));
 }
 
 export async function pressKeypadKeys(keys: string) {
@@ -58,4 +59,8 @@ export async function logEntry(buttonName: '+ Earning' | '+ Expense', amountText
 
 export function expectNetProfit(expectedText: string) {
   expect(screen.getByTestId('net-profit')).toHaveTextContent(expectedText);
+}
+
+export function getTab(name) {
+  return screen.getAllByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }).at(-1);
 }
