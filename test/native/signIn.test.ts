@@ -4,6 +4,7 @@ import { AppleAuthenticationScope } from 'expo-apple-authentication';
 import { Platform } from 'react-native';
 import { MemoryAccountStore } from '../support/memoryAccountStore';
 import { advanceTime, launchApp, pressButton, relaunchApp } from './support/app';
+import { takeConsoleMessages } from './support/consoleOutput';
 import {
   appleModule,
   BUILD_SETTINGS,
@@ -127,6 +128,9 @@ describe('signing in on Welcome', () => {
 
     expect(fetchMock).not.toHaveBeenCalled();
     expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t sign in/);
+    expect(takeConsoleMessages()).toEqual([
+      expect.stringContaining('authorization attempt failed'),
+    ]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { memo, useRef, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { openEntry } from '@/components/entryForm/entryLinks';
@@ -13,11 +13,21 @@ import { createStylesHook } from '@/theme/colorScheme';
 import { CONTROL_FONT_SCALE_LIMIT, RADIUS, SPACING } from '@/theme/tokens';
 import { EntryRow } from './EntryRow';
 
-export const SwipeableEntryRow = memo(function SwipeableEntryRow({
-  entry,
-}: {
+interface RowProps {
   entry: ListedEntry;
-}): ReactNode {
+}
+
+/** Shows the plain row first, because attaching its gestures takes longer than drawing it. */
+export const SwipeableEntryRow = memo(function SwipeableEntryRow({ entry }: RowProps): ReactNode {
+  const hasGestures = useDeferredValue(true, false);
+  return hasGestures ? (
+    <RowWithGestures entry={entry} />
+  ) : (
+    <EntryRow entry={entry} onOpen={openEntry} />
+  );
+});
+
+function RowWithGestures({ entry }: RowProps): ReactNode {
   const styles = useStyles();
   const { deleteEntry } = useEntryActions();
   const swipeable = useRef<SwipeableMethods>(null);
@@ -60,7 +70,7 @@ export const SwipeableEntryRow = memo(function SwipeableEntryRow({
       <EntryRow entry={entry} onOpen={(id) => !isSwiped && openEntry(id)} />
     </Swipeable>
   );
-});
+}
 
 interface SwipeActionProps {
   label: string;

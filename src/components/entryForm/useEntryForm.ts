@@ -68,6 +68,11 @@ export function useEntryForm(data: EntryFormData, parameters: EntryParameters): 
   const hasInput = editedEntry !== null || draft.amountText !== '' || draft.note !== '';
   const guard = useDiscardGuard(hasInput && JSON.stringify(draft) !== JSON.stringify(savedDraft));
 
+  function updateDraft(applyChange: (draft: EntryDraft) => EntryDraft): void {
+    dismissSnackbar();
+    setDraft(applyChange);
+  }
+
   function saveEntry(onSaved: () => void): void {
     if (input === null) return;
     submitOperation(async () => {
@@ -96,10 +101,7 @@ export function useEntryForm(data: EntryFormData, parameters: EntryParameters): 
     errors,
     failureMessage,
     guard,
-    updateDraft(applyChange) {
-      dismissSnackbar();
-      setDraft(applyChange);
-    },
+    updateDraft,
     saveAndClose: () => saveEntry(guard.closeScreen),
     saveAndAddAnother: () => saveEntry(startNextEntry),
     duplicateEntry() {

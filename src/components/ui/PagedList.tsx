@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import type { PagedRows } from '@/lib/hooks/useLiveQuery';
 import { layout } from '@/theme/layout';
 
@@ -17,6 +17,8 @@ export function PagedList<Row>({
 }: PagedListProps<Row>): ReactNode {
   const list = useRef<FlatList<Row>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [parametersKey]);
+  // A list that mounts without data renders its further rows only when idle, not while scrolling.
+  if (rows === undefined) return <View style={layout.grow} />;
   return (
     <FlatList
       ref={list}
@@ -25,7 +27,7 @@ export function PagedList<Row>({
       onEndReachedThreshold={1.5}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      ListEmptyComponent={rows && emptyState}
+      ListEmptyComponent={emptyState}
       contentContainerStyle={layout.scrollContent}
       {...listProps}
     />

@@ -17,7 +17,7 @@ import { createSyncEngine } from '@/lib/sync/syncEngine';
 import { runWithTimeout } from '@/lib/sync/timeout';
 import { createAuthorizer, extractTokens, revokeTokens } from './authorizer';
 import { requestSession } from './requestSession';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '@/lib/serialQueue';
 import { createTokenCache } from './tokenCache';
 import type {
   AccountService,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '@/lib/serialQueue';
 
 /** The device's secure storage, holding one value of under 2,048 bytes. */
 export interface TokenStore {

@@ -1,4 +1,5 @@
 import type { RecordKind } from '@/domain/records';
+import { createSerialQueue } from '@/lib/serialQueue';
 import { runTransaction, type SqlConnection } from './connection';
 import { applyMigrations } from './migrate';
 
@@ -47,19 +48,13 @@ export async function initializeDatabase(
   await applyMigrations(connection);
 
   const listeners = new Set<CommitListener>();
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function enqueueOperation<Result>(operation: Operation<Result>): Promise<Result> {
-    const result = lastOperation.then(() => operation(connection));
-    lastOperation = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueOperation = createSerialQueue();
 
   return {
     ...environment,
-    read: enqueueOperation,
+    read: (operation) => enqueueOperation(() => operation(connection)),
     async write(changedTables, operation) {
-      const result = await enqueueOperation((sql) => runTransaction(sql, operation));
+      const result = await enqueueOperation(() => runTransaction(connection, operation));
       listeners.forEach((listener) => listener(changedTables));
       return result;
     },

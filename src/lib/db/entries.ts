@@ -29,6 +29,13 @@ interface SqlCondition {
   values: SqlValue[];
 }
 
+function joinConditions(conditions: readonly SqlCondition[]): SqlCondition {
+  return {
+    text: conditions.map((condition) => condition.text).join(' AND '),
+    values: conditions.flatMap((condition) => condition.values),
+  };
+}
+
 // instr() has no wildcards, so "%" and "_" match only themselves.
 function buildSearchCondition({ text, centsRange }: SearchTerm, businessId: string): SqlCondition {
   return {
@@ -45,15 +52,19 @@ function buildFilterCondition(filter: EntryFilter): SqlCondition {
   if (type) conditions.push({ text: 'type = ?', values: [type] });
   if (category) conditions.push({ text: 'category = ?', values: [category] });
   conditions.push(...searchTerms.map((term) => buildSearchCondition(term, businessId)));
-  return {
-    text: conditions.map((condition) => condition.text).join(' AND '),
-    values: conditions.flatMap((condition) => condition.values),
-  };
+  return joinConditions(conditions);
+}
+
+/** Limits the scan to the days that have the category, which matters when the category is rare. */
+function listDateConditions({ businessId, type, category }: EntryFilter): SqlCondition[] {
+  if (!category) return [];
+  const { text, values } = buildFilterCondition({ businessId, type, category });
+  return [{ text: `date IN (SELECT date FROM dailyTotal WHERE ${text})`, values }];
 }
 
 /** One page of the matching entries, newest first. */
 export const entriesQuery = defineQuery(['entry', 'product'], (sql, filter: EntryFilter & Page) => {
-  const condition = buildFilterCondition(filter);
+  const condition = joinConditions([buildFilterCondition(filter), ...listDateConditions(filter)]);
   return sql.selectRows<ListedEntry>(
     `SELECT ${listRecordColumns('entry').join()},
        (SELECT name FROM product WHERE id = entry.productId) AS productName,

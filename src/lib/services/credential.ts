@@ -8,6 +8,10 @@ export async function requestCredential(
 ): Promise<SessionRequest | null> {
   const nonce = services.generateId();
   const hashedNonce = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce);
-  const credential = await services.identity.requestIdToken(hashedNonce);
+  const credential = await services.identity.requestIdToken(hashedNonce).catch((error: unknown) => {
+    // The user sees a general message, so this is the only trace of a misconfigured client id.
+    console.warn(error);
+    throw error;
+  });
   return credential && { ...credential, nonce };
 }

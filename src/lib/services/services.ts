@@ -32,6 +32,7 @@ export interface SharingService {
 /** Everything that the app needs from a device. An entry point hands it to `startApp`. */
 export interface Services {
   serverUrl: string;
+  /** Returns the same connection on every call. */
   openConnection: () => Promise<SqlConnection>;
   generateId: () => string;
   /** Calls `listener` with the current state and on each change. Returns the unsubscriber. */

@@ -97,7 +97,9 @@ export const CREATE_RECORD_TABLES = `
     createdAt TEXT NOT NULL,
     searchText TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX entryByDate ON entry (businessId, date, createdAt);
+  -- The columns after createdAt let a search scan this index without reading the table.
+  CREATE INDEX entryByDate
+    ON entry (businessId, date, createdAt, deletedAt, searchText, amountCents, productId);
 
   -- Sums of live entries, maintained by triggers. Totals read this table, so their cost depends on
   -- the number of days and not on the number of entries.
