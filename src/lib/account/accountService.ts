@@ -10,6 +10,7 @@ import { accountQuery } from '@/lib/db/account';
 import { activateAccount, deactivateAccount, eraseAccount } from '@/lib/db/ownership';
 import { countUnsyncedRows } from '@/lib/db/rowCounts';
 import { findSyncCursor, updateSyncCursor } from '@/lib/db/syncCursor';
+import { createSerialQueue } from '@/lib/serialQueue';
 import { SignInRequiredError } from '@/lib/sync/authorization';
 import { REQUEST_TIMEOUT_MS } from '@/lib/sync/requestLimits';
 import { hasErrorCode } from '@/lib/sync/syncApi';
@@ -17,7 +18,6 @@ import { createSyncEngine } from '@/lib/sync/syncEngine';
 import { runWithTimeout } from '@/lib/sync/timeout';
 import { createAuthorizer, extractTokens, revokeTokens } from './authorizer';
 import { requestSession } from './requestSession';
-import { createSerialQueue } from '@/lib/serialQueue';
 import { createTokenCache } from './tokenCache';
 import type {
   AccountService,
