@@ -7,8 +7,10 @@ import { entryFormQuery } from '@/lib/db/entryForm';
 import { useLiveQuery } from '@/lib/hooks/useLiveQuery';
 import { useBusiness } from '@/lib/hooks/useSelection';
 import { useToday } from '@/store/deviceStatus';
+import { useMarkEntryFormOpen } from '@/store/entryFormStatus';
 
 export default function EntryScreen(): ReactNode {
+  useMarkEntryFormOpen();
   const parameters = entryParametersSchema.parse(useLocalSearchParams());
   const data = useLiveQuery(entryFormQuery, {
     businessId: useBusiness().id,

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { AnalyticsReport } from '@/components/analytics/AnalyticsReport';
+import { TotalsGate } from '@/components/shell/TotalsGate';
 import { ChipGroup } from '@/components/ui/Chip';
 import { ScrollBody } from '@/components/ui/Screen';
 import { ANALYTICS_RANGE_NAMES, type AnalyticsRangeName } from '@/domain/analytics';
@@ -10,14 +11,16 @@ const RANGE_OPTIONS = ANALYTICS_RANGE_NAMES.map((name) => ({ value: name, label:
 export default function AnalyticsScreen(): ReactNode {
   const [rangeName, setRangeName] = useState<AnalyticsRangeName>('6M');
   return (
-    <ScrollBody>
-      <ChipGroup
-        options={RANGE_OPTIONS}
-        value={rangeName}
-        onChange={setRangeName}
-        chipStyle={layout.grow}
-      />
-      <AnalyticsReport rangeName={rangeName} />
-    </ScrollBody>
+    <TotalsGate>
+      <ScrollBody>
+        <ChipGroup
+          options={RANGE_OPTIONS}
+          value={rangeName}
+          onChange={setRangeName}
+          chipStyle={layout.grow}
+        />
+        <AnalyticsReport rangeName={rangeName} />
+      </ScrollBody>
+    </TotalsGate>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GoalHistoryRow } from '@/components/goals/GoalHistoryRow';
 import { GoalSummary } from '@/components/goals/GoalSummary';
+import { TotalsGate } from '@/components/shell/TotalsGate';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getMonth } from '@/domain/calendar';
@@ -15,17 +16,25 @@ export default function GoalsScreen(): ReactNode {
   const month = getMonth(useToday());
   const history = usePagedQuery(goalHistoryQuery, { businessId: useBusiness().id });
   return (
-    <PagedList
-      {...history}
-      initialNumToRender={6}
-      keyExtractor={(goal) => goal.month}
-      renderItem={({ item }) => <GoalHistoryRow goal={item} currentMonth={month} />}
-      ListHeaderComponent={
-        <View style={layout.stack}>
-          <GoalSummary month={month} />
-          {Boolean(history.rows?.length) && <SectionHeader title="History" />}
-        </View>
-      }
-    />
+    <TotalsGate>
+      <PagedList
+        {...history}
+        initialNumToRender={6}
+        keyExtractor={(goal) => goal.month}
+        renderItem={({ item, index }) => (
+          <GoalHistoryRow
+            goal={item}
+            nextGoalMonth={history.rows?.[index - 1]?.month ?? month}
+            currentMonth={month}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={layout.stack}>
+            <GoalSummary month={month} />
+            {Boolean(history.rows?.length) && <SectionHeader title="History" />}
+          </View>
+        }
+      />
+    </TotalsGate>
   );
 }

@@ -2,7 +2,7 @@
 export const MATERIALS = [
   { name: 'Soy wax', unit: 'g', pack: { costCents: 2999, quantity: 4536 } },
   { name: 'Fragrance oil', unit: 'ml', pack: { costCents: 2450, quantity: 473 } },
-  { name: 'Amber jar', unit: 'jars', pack: { costCents: 1800, quantity: 12 } },
+  { name: 'Amber jar', unit: 'jar', pack: { costCents: 1800, quantity: 12 } },
   { name: 'Gift box', unit: 'box', pack: { costCents: 185, quantity: 1 } },
 ];
 

@@ -4,7 +4,8 @@ import { FONT_FAMILIES, LIGHT_COLORS as colors } from '@/theme/tokens';
 
 const DIALOG_HTML = `
   <style>
-    dialog { width: 260px; border: 0; border-radius: 20px; padding: 20px; color: ${colors.text}; }
+    dialog { width: 260px; border: 0; border-radius: 20px; padding: 20px; color: ${colors.text};
+      background: ${colors.page}; }
     dialog::backdrop { background: ${colors.backdrop}; }
     dialog form, dialog label { display: grid; gap: 10px; font: 15px ${FONT_FAMILIES.regular}; }
     dialog input, dialog button { padding: 13px; font: inherit; color: inherit; background: none;

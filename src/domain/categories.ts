@@ -1,9 +1,11 @@
 import type { EntryType } from './records';
 import { collapseWhitespace, normalizeForSearch } from './text';
 
+export const SALES_CATEGORY = 'Sales';
+
 /** Each default maps to a line of Schedule C. */
 export const DEFAULT_CATEGORIES = {
-  earning: ['Sales', 'Custom orders', 'Wholesale', 'Tips', 'Other'],
+  earning: [SALES_CATEGORY, 'Custom orders', 'Wholesale', 'Tips', 'Other'],
   expense: [
     'Materials',
     'Booth fees',

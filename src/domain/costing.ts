@@ -77,11 +77,14 @@ export function diffUsages(
   };
 }
 
-/** "$1.50 per jar", or "$29.99 for 4,536 g". */
+/** "$1.50 per jar", or "$0.0066 per g ($29.99 for 4,536)". */
 export function formatPackCost(material: MaterialUsage['material'], money: MoneyFormat): string {
   const { costCents, quantity } = getPack(material);
   const quantityText = quantity.toLocaleString(money.locale.languageTag, {
     maximumFractionDigits: QUANTITY_DECIMAL_PLACES,
   });
-  return `${money.formatAmount(costCents)} ${quantity === 1 ? 'per' : `for ${quantityText}`} ${material.unit}`;
+  const unitCost = `${money.formatUnitCost(costCents / quantity)} per ${material.unit}`;
+  return quantity === 1
+    ? unitCost
+    : `${unitCost} (${money.formatAmount(costCents)} for ${quantityText})`;
 }

@@ -56,7 +56,7 @@ export function parseScaledDecimal(
 ): ParseResult<number> {
   const text = normalizeNumberText(input, locale);
   if (/^[-−–]/.test(text)) return { error: 'Enter it without a minus sign.' };
-  if (/[^\d.,٫٬'’ ]/.test(text)) return { error: 'Use only digits, with no letters or symbols.' };
+  if (/[^\d.,٫٬'’ ]/.test(text)) return { error: 'Use only digits and a decimal point.' };
   if (!/\d/.test(text)) return { error: 'Enter a number.' };
 
   const decimalIndex = findDecimalIndex(text, locale);

@@ -1,5 +1,6 @@
 /** The entry form's state, how each input changes it, and when it can be saved. */
 import { addDays } from './calendar';
+import { SALES_CATEGORY } from './categories';
 import type { MoneyFormat } from './money';
 import { parseEntryQuantity } from './quantity';
 import { fieldSchemas, type EntryType, type Product, type RecordFields } from './records';
@@ -64,13 +65,15 @@ export function createPrefilledDraft(
 ): EntryDraft {
   const { amountCents, product, category = draft.categories[draft.type] } = prefill;
   const quantity = prefill.quantity ?? 1;
-  const isOverride =
-    amountCents !== undefined && amountCents !== (product?.priceCents ?? 0) * quantity;
+  // The sale's own unit price, so that a corrected quantity keeps a discount or an earlier price.
+  const priceCents = amountCents === undefined ? undefined : amountCents / quantity;
+  const soldProduct =
+    product && priceCents && Number.isInteger(priceCents) ? { ...product, priceCents } : null;
   return {
     type: draft.type,
     amountText: amountCents === undefined ? '' : money.formatForInput(amountCents),
-    amountSource: isOverride ? 'prefilled' : 'calculated',
-    product,
+    amountSource: soldProduct || amountCents === undefined ? 'calculated' : 'prefilled',
+    product: soldProduct ?? product,
     quantityText: String(quantity),
     categories: { ...draft.categories, [draft.type]: category },
     date: prefill.date ?? null,
@@ -102,6 +105,10 @@ export function applySaleChange(
   money: MoneyFormat,
 ): EntryDraft {
   const changedDraft = { ...draft, ...change };
+  // The form starts with the last category used, and a product's sale is never a tip.
+  if (change.product && draft.categories.earning === 'Tips') {
+    changedDraft.categories = { ...draft.categories, earning: SALES_CATEGORY };
+  }
   return draft.amountSource === 'calculated' ? applyListPrice(changedDraft, money) : changedDraft;
 }
 

@@ -15,6 +15,8 @@ export interface MoneyFormat {
   formatShortAmount: (cents: number) => string;
   /** "$2.5k", for chart axes. */
   formatCompactAmount: (cents: number) => string;
+  /** "$0.0066", for a display-only cost of one unit. */
+  formatUnitCost: (fractionalCents: number) => string;
   /** "1,234.50" */
   formatNumber: (cents: number) => string;
   /** "1234.50" */
@@ -90,6 +92,12 @@ export function createMoneyFormat(currency: string, locale: NumberLocale): Money
       const text = `${symbol}${magnitude.replace('.', decimalSeparator)}${unit?.suffix ?? ''}`;
       return prefixMinusSign(cents, text);
     },
+    formatUnitCost: (fractionalCents) =>
+      (fractionalCents / 100).toLocaleString(languageTag, {
+        style: 'currency',
+        currency,
+        maximumFractionDigits: 4,
+      }),
     formatNumber: createFormatter(languageTag, decimalPlaces, {}),
     formatForInput(cents) {
       // An amount stored under another currency keeps its cents, so an edit cannot silently round it.

@@ -4,7 +4,7 @@
  * Invariant: logging a tile's sale never moves a tile. The ranking therefore uses only values that
  * one more sale today leaves unchanged, and only the last position follows the latest sale.
  */
-import { DEFAULT_CATEGORIES } from './categories';
+import { SALES_CATEGORY } from './categories';
 import type { Entry, Product } from './records';
 
 export type SaleFields = Pick<Entry, 'productId' | 'quantity' | 'amountCents' | 'category'>;
@@ -50,13 +50,20 @@ function isListPriceSale(group: SaleGroup, product: TileProduct): boolean {
   return group.amountCents === product.priceCents && (group.quantity ?? 1) === 1;
 }
 
+function isEarlierOneOffSale({ productId, earlierCount, todayCount }: SaleGroup): boolean {
+  return productId === null && earlierCount < MIN_USUAL_SALE_COUNT && todayCount === 0;
+}
+
 /** Returns the sale of one unit of `product` at its price. */
-export function createListPriceSale(
-  product: TileProduct,
-  category: string = DEFAULT_CATEGORIES.earning[0],
-): NamedSale {
+export function createListPriceSale(product: TileProduct): NamedSale {
   const { id, name, priceCents } = product;
-  return { productId: id, productName: name, quantity: 1, amountCents: priceCents, category };
+  return {
+    productId: id,
+    productName: name,
+    quantity: 1,
+    amountCents: priceCents,
+    category: SALES_CATEGORY,
+  };
 }
 
 function createProductCandidate(
@@ -68,7 +75,7 @@ function createProductCandidate(
   return {
     tile: {
       key: product.id,
-      ...createListPriceSale(product, lastListPriceGroup?.category),
+      ...createListPriceSale(product),
       todayCount: groups.reduce((sum, group) => sum + group.todayCount * (group.quantity ?? 1), 0),
     },
     earlierCount: groups.reduce((sum, group) => sum + group.earlierCount, 0),
@@ -92,7 +99,7 @@ function compareFirstSale(a: SaleGroup, b: SaleGroup): number {
   return dayOrder || compareText(a.firstSaleTime, b.firstSaleTime);
 }
 
-/** Products and usual sales by how often they sold before today, then occasional sales. */
+/** Products and usual sales by how often they sold before today, then today's other sales. */
 function rankCandidates(
   products: readonly TileProduct[],
   newestFirst: readonly SaleGroup[],
@@ -101,7 +108,7 @@ function rankCandidates(
     .filter((product) => product.priceCents > 0)
     .map((product) => createProductCandidate(product, newestFirst));
   const saleCandidates = newestFirst
-    .filter((group) => group.productId === null)
+    .filter((group) => group.productId === null && !isEarlierOneOffSale(group))
     .sort(compareFirstSale)
     .map((group) => createGroupCandidate(group, null));
   const usualSales = saleCandidates.filter((sale) => sale.earlierCount >= MIN_USUAL_SALE_COUNT);
@@ -137,7 +144,11 @@ export function selectQuickSales(
   const ranked = rankCandidates(products, newestFirst);
   const fixedCount = (products.length < SMALL_TILE_COUNT ? SMALL_TILE_COUNT : MAX_TILE_COUNT) - 1;
 
-  const latestRemaining = [...ranked.slice(fixedCount), ...listProductVariants(products, groups)]
+  const latestRemaining = [
+    ...ranked.slice(fixedCount),
+    ...listProductVariants(products, groups),
+    ...groups.filter(isEarlierOneOffSale).map((group) => createGroupCandidate(group, null)),
+  ]
     .sort((a, b) => compareText(b.lastSaleTime, a.lastSaleTime))
     .slice(0, 1);
   return [...ranked.slice(0, fixedCount), ...latestRemaining].map((candidate) => candidate.tile);

@@ -1,3 +1,4 @@
+import { formatMargin } from './arithmetic';
 import type { Entry } from './records';
 
 export interface Totals {
@@ -39,4 +40,17 @@ export function sumTotals(totalsList: readonly Totals[]): Totals {
 /** Sums the rows that lie in `period`, which is as long as the rows' periods or longer. */
 export function sumPeriod(rows: readonly PeriodTotals[], period: string): PeriodTotals {
   return { ...sumTotals(rows.filter((row) => row.period.startsWith(period))), period };
+}
+
+/** Returns the columns of a monthly breakdown, for Analytics and the PDF report alike. */
+export function listTotalsFigures(
+  { earningsCents, expensesCents, netCents }: Totals,
+  formatCents: (cents: number) => string,
+): { label: string; text: string }[] {
+  return [
+    { label: 'Earnings', text: formatCents(earningsCents) },
+    { label: 'Expenses', text: formatCents(expensesCents) },
+    { label: 'Net', text: formatCents(netCents) },
+    { label: 'Margin', text: formatMargin(netCents, earningsCents) },
+  ];
 }

@@ -2,19 +2,26 @@ import { create } from 'zustand';
 
 const SNACKBAR_DURATION_MS = 5000;
 
-interface SnackbarMessage {
+export interface SnackbarMessage {
   text: string;
   undoChange?: () => Promise<unknown>;
 }
 
-export const useSnackbar = create<{ message: SnackbarMessage | null }>(() => ({ message: null }));
+export type SnackbarPosition = 'top' | 'bottom';
+
+interface SnackbarState {
+  message: SnackbarMessage | null;
+  position: SnackbarPosition;
+}
+
+export const useSnackbar = create<SnackbarState>(() => ({ message: null, position: 'bottom' }));
 
 // The timer lives here, so that a message keeps its deadline when another screen takes it over.
 let dismissTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function dismissSnackbar(): void {
   clearTimeout(dismissTimer);
-  useSnackbar.setState({ message: null });
+  useSnackbar.setState(useSnackbar.getInitialState());
 }
 
 /** Replaces the current message. With `undoChange`, the message offers Undo. */
@@ -22,4 +29,9 @@ export function showSnackbar(text: string, undoChange?: SnackbarMessage['undoCha
   clearTimeout(dismissTimer);
   dismissTimer = setTimeout(dismissSnackbar, SNACKBAR_DURATION_MS);
   useSnackbar.setState({ message: { text, undoChange } });
+}
+
+/** Sets where the tabs show messages, until the next dismissal. */
+export function moveSnackbar(position: SnackbarPosition): void {
+  useSnackbar.setState({ position });
 }

@@ -40,17 +40,23 @@ export function useCardContentWidth(): number {
   return useContentWidth() - 2 * (SPACING.gutter + 1);
 }
 
-// Advance widths in em of Inter ExtraBold's tabular digits and of its separators.
-const DIGIT_WIDTH_EM = 0.68;
-const SEPARATOR_WIDTH_EM = 0.34;
+// Advance widths in em of Inter ExtraBold: tabular digits and capitals, lower case, separators.
+const WIDE_CHARACTER_EM = 0.68;
+const LOWER_CASE_EM = 0.61;
+const SEPARATOR_EM = 0.34;
+
+export function estimateWidthEm(text: string): number {
+  return [...text].reduce((widthEm, character) => {
+    if (/[.,\s]/.test(character)) return widthEm + SEPARATOR_EM;
+    return widthEm + (/[a-z]/.test(character) ? LOWER_CASE_EM : WIDE_CHARACTER_EM);
+  }, 0);
+}
 
 /**
- * Returns the largest font size up to `maxFontSize` at which the figure `text` fits in `width`,
- * after the system font scale. Unlike `adjustsFontSizeToFit`, it also serves text inputs.
+ * Returns the largest font size up to `maxFontSize` at which text of `widthEm` fits in `width`,
+ * after the system font scale. Unlike `adjustsFontSizeToFit`, it also serves inputs and tables.
  */
-export function useFittedFontSize(text: string, width: number, maxFontSize: number): number {
+export function useFittedFontSize(widthEm: number, width: number, maxFontSize: number): number {
   const { fontScale } = useWindowDimensions();
-  const digitCount = text.replace(/[.,\s]/g, '').length;
-  const widthEm = digitCount * DIGIT_WIDTH_EM + (text.length - digitCount) * SEPARATOR_WIDTH_EM;
   return Math.min(maxFontSize, width / (widthEm * fontScale));
 }

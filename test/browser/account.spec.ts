@@ -159,6 +159,50 @@ test.describe('an account', () => {
     await expect(app.getButton('Create business')).toBeVisible();
   });
 
+  test('that was deleted elsewhere says so at the next sign-in', async ({
+    app,
+    secondApp,
+    email,
+  }) => {
+    await secondApp.restoreAccount(email);
+    await secondApp.tapButtons('Settings', 'Delete account', 'Delete everything');
+    await secondApp.getButton('Sign in').waitFor();
+
+    await app.tapButtons('Settings', 'Sync now');
+    await app.signIn(email, 'Sign in again');
+
+    await expect(app.getText('records belong to was deleted')).toBeVisible();
+  });
+
+  test.describe('whose business is deleted elsewhere while a sale is being typed', () => {
+    test.beforeEach(async ({ app, page, secondApp, email }) => {
+      await secondApp.restoreAccount(email);
+      await app.tapButtons('+ Earning', '3', '3');
+      await Promise.all([
+        secondApp.page.waitForResponse('**/sync/push'),
+        secondApp.tapButtons(/switch business/, 'Edit Candles', 'Delete business', 'Delete'),
+      ]);
+      await Promise.all([page.waitForResponse('**/sync/pull*'), app.bringToForeground()]);
+      await expect(app.syncStatus).toHaveText('Backed up');
+    });
+
+    test('restores the business when the sale is saved', async ({ app }) => {
+      await app.saveForm();
+      await expect(app.entryRows).toContainText('$33.00');
+    });
+
+    test('reports the deletion when the sale is discarded', async ({ app }) => {
+      await app.tapButtons('Close', 'Discard');
+      await expect(app.getText('Candles was deleted on another phone')).toBeVisible();
+    });
+  });
+
+  test('asks before an offline sign-out, even with nothing pending', async ({ app, context }) => {
+    await context.setOffline(true);
+    await app.tapButtons('Settings', 'Sign out');
+    await expect(app.getButton('Stay signed in')).toBeVisible();
+  });
+
   test('cannot be deleted offline', async ({ app, page, context }) => {
     await context.setOffline(true);
     await app.tapButtons('Settings', 'Delete account', 'Delete everything');

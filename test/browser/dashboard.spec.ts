@@ -85,3 +85,29 @@ test('a dismissed backup suggestion does not return', async ({ app, page }) => {
   await app.entryRows.first().waitFor();
   await expect(app.getText('Back up your records')).toBeHidden();
 });
+
+test('on a short phone, the confirmation does not cover the tile that was tapped', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.startWithSample(0, '&products=9');
+  const tile = page.getByRole('button', { name: /^Log .* today$/ }).nth(5);
+  const { x, y } = await tile.boundingBox();
+
+  await page.mouse.click(x + 50, y + 40);
+  await app.getButton('Undo').waitFor();
+  await page.mouse.click(x + 50, y + 40);
+
+  await expect(tile).toContainText('2 today');
+});
+
+for (const tabName of ['Analytics', 'Goals']) {
+  test(`hiding totals also hides ${tabName}`, async ({ app }) => {
+    await app.startWithSample(50);
+    await app.tapButtons('Hide totals');
+    await app.openTab(tabName);
+    await expect(app.getText('Your totals are hidden')).toBeVisible();
+    await expect(app.getText('$')).toBeHidden();
+  });
+}

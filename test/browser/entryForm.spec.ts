@@ -115,7 +115,7 @@ test('Undo after an edit restores the earlier amount', async ({ app }) => {
 });
 
 test('every field shows above the keypad on a short phone', async ({ app, page }) => {
-  await page.setViewportSize({ width: 320, height: 647 });
+  await page.setViewportSize({ width: 320, height: 568 });
   await app.tapButtons('+ Earning', 'Gift set');
   for (const label of ['Amount', 'Quantity', 'Note'])
     await expect(app.getField(label)).toBeInViewport({ ratio: 1 });
@@ -128,4 +128,9 @@ test.describe('on a German phone', () => {
     await app.tapButtons('+ Earning', ...'12,5', 'Save');
     await expect(app.netProfit).toHaveText('12,50 $');
   });
+});
+
+test('Undo after "Save and add another" removes that entry', async ({ app }) => {
+  await app.tapButtons('+ Earning', '5', 'Save and add another', 'Undo', '7', 'Save');
+  await expect(app.netProfit).toHaveText('$7.00');
 });

@@ -20,6 +20,9 @@ function formatSwitchMessage(
   { contactEmail, unsyncedCount }: AccountSwitch,
   currentEmail: string | null,
 ): string {
+  if (contactEmail !== null && contactEmail === currentEmail) {
+    return 'The account that these records belong to was deleted, and signing in made a new, empty one. Switching removes them from this phone, so export them first if you need them.';
+  }
   const question =
     `You signed in as ${contactEmail ?? 'another account'}, but the records on this phone belong to ` +
     `${currentEmail ?? 'a different one'}. Switching signs that account out. No records move between the two.`;

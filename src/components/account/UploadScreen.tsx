@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { NotFoundScreen } from '@/components/shell/MessageScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -26,6 +27,7 @@ export function UploadScreen(): ReactNode {
   const businesses = usePagedQuery(businessUploadsQuery, {});
   const isComplete =
     summary?.isFirstUploadComplete && progress?.uploadedRowCount === progress?.totalRowCount;
+  if (summary === null) return <NotFoundScreen />;
 
   return (
     <Screen
@@ -81,7 +83,7 @@ function BusinessUploadCard({ business }: { business: BusinessUpload }): ReactNo
     <Card accessible testID="business-upload">
       <RowContent
         title={name}
-        caption={`${formatCount(entryCount, 'entry', 'entries')} · ${isUploaded ? 'Done' : 'Uploading'}`}
+        caption={`${formatCount(entryCount, 'entry', 'entries')} · ${isUploaded ? 'Done' : 'Not done yet'}`}
         trailing={
           <Icon
             name={isUploaded ? 'check-circle' : 'cloud-upload-outline'}

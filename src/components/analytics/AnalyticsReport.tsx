@@ -54,8 +54,12 @@ function BestMonthCard({ bestMonth }: { bestMonth: MonthSummary | null }): React
     <Card testID="best-month" accessible>
       <RowContent
         icon="trophy-outline"
-        title={bestMonth ? formatDate(bestMonth.period, 'monthAndYear') : 'No best month yet'}
-        caption={bestMonth ? 'Best month' : 'No complete month in this range has entries.'}
+        title={
+          bestMonth ? formatDate(bestMonth.period, 'monthAndYear') : 'No best month in this range'
+        }
+        caption={
+          bestMonth ? 'Best month' : 'It takes a whole month that has ended and has entries.'
+        }
         trailing={bestMonth && <Amount text={money.formatAmount(bestMonth.netCents)} />}
       />
     </Card>

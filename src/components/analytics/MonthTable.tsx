@@ -1,68 +1,83 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { FigureRow } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import { PARTIAL_MONTH_FOOTNOTE, type MonthSummary } from '@/domain/analytics';
-import { formatMargin } from '@/domain/arithmetic';
 import { formatDate } from '@/domain/calendar';
+import { listTotalsFigures } from '@/domain/totals';
 import { useMoneyFormat } from '@/lib/hooks/useSelection';
-import { useCardContentWidth, useFittedFontSize } from '@/theme/layout';
-import { SPACING, TEXT_VARIANTS } from '@/theme/tokens';
+import { estimateWidthEm, layout, useCardContentWidth, useFittedFontSize } from '@/theme/layout';
+import { TEXT_VARIANTS } from '@/theme/tokens';
 
-const MIN_FONT_SIZE = 11;
+const HEADINGS = ['Month', 'Earnings', 'Expenses', 'Net', 'Margin'];
+const BOLD_HEADINGS = ['Month', 'Net'];
+const MIN_FONT_SIZE = 10;
+const COLUMN_GAP_EM = 0.4;
 
-/** Laid out by column, so each is as wide as its longest figure. It shrinks, then scrolls. */
+/** A table while its columns fit side by side, and otherwise one block for each month. */
 export function MonthTable({ months }: { months: readonly MonthSummary[] }): ReactNode {
   const { formatNumber } = useMoneyFormat();
-  const newestFirst = [...months].reverse();
-  const formatters: Record<string, (month: MonthSummary) => string> = {
-    Month: (month) => formatDate(month.period, 'shortMonth') + (month.isPartial ? '*' : ''),
-    Earnings: (month) => formatNumber(month.earningsCents),
-    Expenses: (month) => formatNumber(month.expensesCents),
-    Net: (month) => formatNumber(month.netCents),
-    Margin: (month) => formatMargin(month.netCents, month.earningsCents),
-  };
-  const columns = Object.entries(formatters).map(([heading, formatCell]) => ({
-    heading,
-    cells: newestFirst.map(formatCell),
-  }));
-  const monthNames = newestFirst.map((month) => formatDate(month.period, 'monthAndYear'));
-  const longestCells = columns.map(({ heading, cells }) =>
-    cells.reduce((longest, cell) => (cell.length > longest.length ? cell : longest), heading),
+  const rows = [...months].reverse().map((month) => {
+    const marker = month.isPartial ? '*' : '';
+    const figures = listTotalsFigures(month, formatNumber);
+    const cells = [
+      formatDate(month.period, 'shortMonth') + marker,
+      ...figures.map((figure) => figure.text),
+    ];
+    return { title: formatDate(month.period, 'monthAndYear') + marker, figures, cells };
+  });
+  const columnWidthsEm = HEADINGS.map(
+    (heading, index) =>
+      COLUMN_GAP_EM +
+      Math.max(
+        estimateWidthEm(heading),
+        ...rows.map(({ cells }) => estimateWidthEm(cells[index] ?? '')),
+      ),
   );
-  const fittedFontSize = useFittedFontSize(
-    longestCells.join(' '),
+  const tableWidthEm = columnWidthsEm.reduce((sum, widthEm) => sum + widthEm);
+  const fontSize = useFittedFontSize(
+    tableWidthEm,
     useCardContentWidth(),
     TEXT_VARIANTS.caption.fontSize,
   );
-  const fontSize = Math.max(MIN_FONT_SIZE, fittedFontSize);
+
+  function renderCells(cells: readonly string[]): ReactNode {
+    const isHeader = cells === HEADINGS;
+    return HEADINGS.map((heading, index) => (
+      <Text
+        key={heading}
+        variant={isHeader || BOLD_HEADINGS.includes(heading) ? 'control' : 'caption'}
+        color={isHeader ? 'muted' : 'text'}
+        isNumeric
+        style={[index > 0 && styles.figure, { fontSize, flex: columnWidthsEm[index] }]}
+      >
+        {cells[index]}
+      </Text>
+    ));
+  }
 
   return (
-    <Card testID="month-table">
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
-        {columns.map(({ heading, cells }) => (
-          <View key={heading} style={[styles.column, heading !== 'Month' && styles.figureColumn]}>
-            <Text
-              variant="label"
-              color="muted"
-              style={{ fontSize: Math.min(fontSize, TEXT_VARIANTS.label.fontSize) }}
-            >
-              {heading}
-            </Text>
-            {cells.map((cell, index) => (
-              <Text
-                key={index}
-                variant={heading === 'Month' || heading === 'Net' ? 'control' : 'caption'}
-                isNumeric
-                accessibilityHint={`${heading}, ${monthNames[index]}`}
-                style={{ fontSize }}
-              >
-                {cell}
-              </Text>
-            ))}
+    <Card style={layout.stack} testID="month-table">
+      {fontSize >= MIN_FONT_SIZE ? (
+        <>
+          <View style={styles.row} accessible>
+            {renderCells(HEADINGS)}
           </View>
-        ))}
-      </ScrollView>
+          {rows.map(({ title, cells }) => (
+            <View key={title} style={styles.row} accessible>
+              {renderCells(cells)}
+            </View>
+          ))}
+        </>
+      ) : (
+        rows.map(({ title, figures }) => (
+          <View key={title}>
+            <Text variant="row">{title}</Text>
+            <FigureRow variant="row" figures={figures} />
+          </View>
+        ))
+      )}
       <Text variant="caption" color="muted">
         {PARTIAL_MONTH_FOOTNOTE}
       </Text>
@@ -70,8 +85,4 @@ export function MonthTable({ months }: { months: readonly MonthSummary[] }): Rea
   );
 }
 
-const styles = StyleSheet.create({
-  table: { flexGrow: 1, justifyContent: 'space-between', gap: 6 },
-  column: { gap: SPACING.small },
-  figureColumn: { alignItems: 'flex-end' },
-});
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, figure: { textAlign: 'right' } });

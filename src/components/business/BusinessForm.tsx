@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { SettingsButton } from '@/components/shell/BusinessHeader';
-import { ConfirmDialog, DiscardDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/ConfirmDialog';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { WarningMessage } from '@/components/ui/Messages';
 import { SaveButton } from '@/components/ui/SaveButton';
@@ -18,6 +18,7 @@ import { hasVisibleError, useField } from '@/lib/hooks/useField';
 import { useDatabase } from '@/lib/hooks/useRuntime';
 import { useSubmission } from '@/lib/hooks/useSubmission';
 import { showSnackbar } from '@/store/snackbar';
+import { DeleteBusinessDialog } from './DeleteBusinessDialog';
 import { CurrencyField, StateField } from './RegionFields';
 
 interface BusinessFormProps {
@@ -119,11 +120,9 @@ export function BusinessForm({
         )}
       </ScrollBody>
       <DiscardDialog guard={guard} />
-      {isConfirmingDelete && (
-        <ConfirmDialog
-          title={`Delete ${initial.name}?`}
-          message="Its entries, products, materials and goals go with it. Export first if you need them for taxes."
-          confirmLabel="Delete"
+      {business && isConfirmingDelete && (
+        <DeleteBusinessDialog
+          business={business}
           onConfirm={confirmDelete}
           onCancel={() => setIsConfirmingDelete(false)}
         />

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { openPrefilledSale } from '@/components/entryForm/entryLinks';
 import { ProductPickerSheet } from '@/components/products/ProductPickerSheet';
@@ -14,9 +14,13 @@ import { useLiveQuery } from '@/lib/hooks/useLiveQuery';
 import { useBusiness } from '@/lib/hooks/useSelection';
 import { reportWriteFailure } from '@/lib/hooks/useSubmission';
 import { refreshToday, useToday } from '@/store/deviceStatus';
+import { moveSnackbar } from '@/store/snackbar';
 import { layout, useContentWidth } from '@/theme/layout';
 import { CONTROL_FONT_SCALE_LIMIT, SPACING } from '@/theme/tokens';
 import { QuickSaleTile } from './QuickSaleTile';
+
+// The height at the bottom of the window that the tab bar and a two-line message can cover.
+const BOTTOM_MESSAGE_AREA_HEIGHT = 170;
 
 export function QuickSaleGrid(): ReactNode {
   const choices = useLiveQuery(quickSalesQuery, {
@@ -25,12 +29,18 @@ export function QuickSaleGrid(): ReactNode {
   });
   const { createEntry } = useEntryActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const columnCount = useWindowDimensions().fontScale > CONTROL_FONT_SCALE_LIMIT ? 2 : 3;
+  const grid = useRef<View>(null);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const columnCount = fontScale > CONTROL_FONT_SCALE_LIMIT ? 2 : 3;
   const tileWidth = Math.floor((useContentWidth() + SPACING.small) / columnCount) - SPACING.small;
   if (choices === undefined) return null;
   const { tiles, hasMoreProducts } = choices;
 
   function logSale(sale: NamedSale): void {
+    // Over a tile, the message would swallow the next sale, and its Undo would cancel this one.
+    grid.current?.measureInWindow((_x, y, _width, height) =>
+      moveSnackbar(y + height > windowHeight - BOTTOM_MESSAGE_AREA_HEIGHT ? 'top' : 'bottom'),
+    );
     createEntry({ ...sale, type: 'earning', date: refreshToday(), note: null }).catch(
       reportWriteFailure,
     );
@@ -49,7 +59,7 @@ export function QuickSaleGrid(): ReactNode {
           One tap logs it
         </Text>
       </SectionHeader>
-      <View style={layout.wrappingRow}>
+      <View ref={grid} collapsable={false} style={layout.wrappingRow}>
         {tiles.map((sale) => (
           <QuickSaleTile key={sale.key} sale={sale} width={tileWidth} onLog={logSale} />
         ))}

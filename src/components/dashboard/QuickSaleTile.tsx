@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { formatEntryTitle } from '@/domain/entryTitle';
 import type { QuickSale } from '@/domain/quickSales';
 import { useMoneyFormat } from '@/lib/hooks/useSelection';
-import { useFittedFontSize } from '@/theme/layout';
+import { estimateWidthEm, useFittedFontSize } from '@/theme/layout';
 import { TEXT_VARIANTS } from '@/theme/tokens';
 
 const TILE_PADDING = 10;
@@ -21,7 +21,7 @@ export function QuickSaleTile({ sale, width, onLog }: QuickSaleTileProps): React
   const title = formatEntryTitle(sale);
   const amount = useMoneyFormat().formatAmount(sale.amountCents);
   const fontSize = useFittedFontSize(
-    amount,
+    estimateWidthEm(amount),
     width - 2 * TILE_PADDING,
     TEXT_VARIANTS.section.fontSize,
   );

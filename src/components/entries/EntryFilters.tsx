@@ -37,7 +37,7 @@ export function EntryFilters({ filters, onChange }: EntryFiltersProps): ReactNod
         <View style={layout.fill}>
           <SearchField
             label="Search entries"
-            placeholder="Note, product or amount"
+
             value={filters.searchText}
             onChangeText={(searchText) => onChange({ ...filters, searchText })}
           />

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { LinkButton } from '@/components/ui/LinkButton';
 import { ErrorMessage } from '@/components/ui/Messages';
 import { Text } from '@/components/ui/Text';
-import { FieldLabel } from '@/components/ui/TextField';
-import { applyAmountText, applyListPrice, computeListPriceCents } from '@/domain/entryDraft';
+import { applyAmountText } from '@/domain/entryDraft';
 import { useMoneyFormat } from '@/lib/hooks/useSelection';
 import { createStylesHook, useColors } from '@/theme/colorScheme';
-import { layout, useCardContentWidth, useFittedFontSize } from '@/theme/layout';
+import { estimateWidthEm, layout, useCardContentWidth, useFittedFontSize } from '@/theme/layout';
 import { SPACING, TEXT_VARIANTS } from '@/theme/tokens';
-import { NetPreview } from './NetPreview';
+import { AmountAction, AmountStatus } from './AmountFeedback';
 import type { EntryFormState } from './useEntryForm';
 
 const INPUT_WIDTH_SHARE = 0.62;
@@ -21,33 +19,24 @@ function closeAndroidKeyboard(): void {
 }
 
 export function AmountCard({ form }: { form: EntryFormState }): ReactNode {
-  const { draft, input, errors, updateDraft } = form;
+  const { draft, errors, updateDraft } = form;
   const styles = useStyles();
   const colors = useColors();
   const money = useMoneyFormat();
   const shownText = draft.amountText || '0';
   const inputWidth = useCardContentWidth() * INPUT_WIDTH_SHARE;
   const fontSize = useFittedFontSize(
-    money.symbol + shownText.slice(0, 16),
+    estimateWidthEm(money.symbol + shownText.slice(0, 16)),
     inputWidth,
     TEXT_VARIANTS.hero.fontSize,
   );
-  const listPriceCents = computeListPriceCents(draft, money);
   const error = draft.amountText === '' ? undefined : errors.amount;
 
   return (
     <Card style={[styles.card, error !== undefined && styles.invalidCard]}>
       <View style={layout.row}>
         <View style={styles.label}>
-          {listPriceCents !== null &&
-          listPriceCents !== money.parseAmount(draft.amountText).value ? (
-            <LinkButton
-              label={`Use ${money.formatShortAmount(listPriceCents)}`}
-              onPress={() => updateDraft((current) => applyListPrice(current, money))}
-            />
-          ) : (
-            <FieldLabel text="Amount" />
-          )}
+          <AmountAction form={form} />
         </View>
         <View style={[styles.amount, { width: inputWidth }]}>
           {/* The invisible copy of the text keeps the currency symbol beside the first digit. */}
@@ -82,11 +71,7 @@ export function AmountCard({ form }: { form: EntryFormState }): ReactNode {
         </View>
       </View>
       <View style={styles.status}>
-        {error === undefined ? (
-          <NetPreview date={draft.date} input={input} editedEntry={form.editedEntry} />
-        ) : (
-          <ErrorMessage text={error} />
-        )}
+        {error === undefined ? <AmountStatus form={form} /> : <ErrorMessage text={error} />}
       </View>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, type Option } from '@/components/ui/Chip';
 import { layout } from '@/theme/layout';
 
@@ -51,6 +51,7 @@ export function ChoiceRow({ options, selected, onPress, children }: ChoiceRowPro
           <Chip
             key={value}
             label={label}
+            style={styles.chip}
             isSelected={value === selected?.value}
             onPress={() => {
               setLastTap({ value, pinned });
@@ -63,3 +64,6 @@ export function ChoiceRow({ options, selected, onPress, children }: ChoiceRowPro
     </View>
   );
 }
+
+// One long name must not push every other chip out of view.
+const styles = StyleSheet.create({ chip: { maxWidth: 170 } });

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ErrorMessage } from '@/components/ui/Messages';
+import { Text } from '@/components/ui/Text';
 import { FIELD_HEIGHT, TextField } from '@/components/ui/TextField';
 import { addDays, formatRelativeDate } from '@/domain/calendar';
 import { getLatestEntryDate } from '@/domain/entryDraft';
@@ -11,10 +12,14 @@ import { layout } from '@/theme/layout';
 import { RADIUS } from '@/theme/tokens';
 import type { EntryFormState } from './useEntryForm';
 
+// A longer note overflows its one-line field, so it is shown in full below it.
+const VISIBLE_NOTE_LENGTH = 24;
+
 interface DateAndNoteProps {
   date: string | null;
   note: string;
   error: string | undefined;
+  isNoteFocused: boolean;
   onNoteFocusChange: (isFocused: boolean) => void;
   updateDraft: EntryFormState['updateDraft'];
 }
@@ -24,6 +29,7 @@ export function DateAndNote({
   date,
   note,
   error,
+  isNoteFocused,
   onNoteFocusChange,
   updateDraft,
 }: DateAndNoteProps): ReactNode {
@@ -71,6 +77,11 @@ export function DateAndNote({
         />
       </View>
       <ErrorMessage text={error} />
+      {!isNoteFocused && note.length > VISIBLE_NOTE_LENGTH && (
+        <Text variant="caption" color="muted" aria-hidden>
+          {note}
+        </Text>
+      )}
       {mode === 'picker' && (
         <DatePicker
           title="Date"

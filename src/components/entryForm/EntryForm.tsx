@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
@@ -46,15 +46,16 @@ export function EntryForm({ data, parameters }: EntryFormProps): ReactNode {
   const isCompact = height - insets.top - insets.bottom < FULL_LAYOUT_HEIGHT * fontScale;
 
   const scrollView = useRef<ScrollView>(null);
-  const isNoteFocused = useRef(false);
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
 
   // The note is the last field, so the keyboard would cover it on a short phone.
   function revealFocusedNote(): void {
-    if (isNoteFocused.current) scrollView.current?.scrollToEnd({ animated: false });
+    if (isNoteFocused) scrollView.current?.scrollToEnd({ animated: false });
   }
 
   return (
     <Screen
+      hasSnackbar={false}
       header={
         <HeaderRow>
           <IconButton
@@ -90,7 +91,7 @@ export function EntryForm({ data, parameters }: EntryFormProps): ReactNode {
         ref={scrollView}
         onLayout={revealFocusedNote}
         keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.fields}
+        contentContainerStyle={[styles.fields, isCompact && layout.tightStack]}
         testID="entry-fields"
       >
         <AmountCard form={form} />
@@ -119,9 +120,8 @@ export function EntryForm({ data, parameters }: EntryFormProps): ReactNode {
         <DateAndNote
           date={draft.date}
           note={draft.note}
-          onNoteFocusChange={(isFocused) => {
-            isNoteFocused.current = isFocused;
-          }}
+          isNoteFocused={isNoteFocused}
+          onNoteFocusChange={setIsNoteFocused}
           error={errors.date ?? errors.note}
           updateDraft={updateDraft}
         />

@@ -57,6 +57,7 @@ const useStyles = createStylesHook((colors) => ({
   keypad: { gap: SPACING.small },
   key: {
     flex: 1,
+    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.field,

@@ -52,38 +52,61 @@ export function ProductChips({
     selectProduct(productId === product?.id ? null : tappedProduct);
   }
 
-  return (
-    <View style={layout.tightStack}>
-      {(!isCompact || hasChips) && (
-        <View style={[styles.labelRow, hasChips && styles.stepperRow]}>
-          <FieldLabel text="Product" />
-          {product && (
-            <QuantityStepper
-              text={quantityText}
-              onChangeText={(text) =>
-                updateDraft((draft) => applySaleChange(draft, { quantityText: text }, money))
-              }
-            />
-          )}
-        </View>
-      )}
-      <ErrorMessage text={quantityError && `Quantity: ${quantityError}`} />
-      {hasChips ? (
-        <ChoiceRow
-          options={suggestedProducts.map(toOption)}
-          selected={product && toOption(product)}
-          onPress={toggleProduct}
-        >
-          <Chip label="More" aria-label="More products" onPress={() => setIsSheetOpen(true)} />
-        </ChoiceRow>
-      ) : (
+  const stepper = product && (
+    <QuantityStepper
+      text={quantityText}
+      onChangeText={(text) =>
+        updateDraft((draft) => applySaleChange(draft, { quantityText: text }, money))
+      }
+    />
+  );
+
+  function renderChips(): ReactNode {
+    if (!hasChips)
+      return (
         <Chip
           label="Add product"
           icon="plus"
           onPress={() => setIsSheetOpen(true)}
           style={styles.addChip}
         />
+      );
+    // Without a label row, the stepper takes the other chips' place.
+    if (isCompact && product) {
+      return (
+        <View style={[layout.row, styles.spreadRow]}>
+          <Chip
+            label={product.name}
+            icon="close"
+            isSelected
+            onPress={() => selectProduct(null)}
+            style={layout.shrink}
+          />
+          {stepper}
+        </View>
+      );
+    }
+    return (
+      <ChoiceRow
+        options={suggestedProducts.map(toOption)}
+        selected={product && toOption(product)}
+        onPress={toggleProduct}
+      >
+        <Chip label="More" aria-label="More products" onPress={() => setIsSheetOpen(true)} />
+      </ChoiceRow>
+    );
+  }
+
+  return (
+    <View style={layout.tightStack}>
+      {!isCompact && (
+        <View style={[styles.spreadRow, hasChips && styles.stepperRow]}>
+          <FieldLabel text="Product" />
+          {stepper}
+        </View>
       )}
+      {renderChips()}
+      <ErrorMessage text={quantityError && `Quantity: ${quantityError}`} />
       {isSheetOpen && (
         <ProductPickerSheet
           title="Product"
@@ -97,7 +120,7 @@ export function ProductChips({
 }
 
 const styles = StyleSheet.create({
-  labelRow: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
+  spreadRow: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
   // Reserves the stepper's height, so that the chips do not move when it appears.
   stepperRow: { minHeight: 46 },
   addChip: { alignSelf: 'flex-start' },

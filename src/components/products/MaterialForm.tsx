@@ -1,5 +1,6 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { WarningMessage } from '@/components/ui/Messages';
 import { SaveButton } from '@/components/ui/SaveButton';
 import { SheetForm } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -100,12 +101,17 @@ export function MaterialForm({
       <Text variant="caption" color="muted">
         Enter it the way you buy it, such as {money.formatAmount(2999)} for 4536 g.
       </Text>
+      {material && unit.isDirty && (
+        <WarningMessage
+          text={`Quantities are not converted. Update each product that measures this in ${material.unit}.`}
+        />
+      )}
       {children}
     </SheetForm>
   );
 }
 
 const styles = StyleSheet.create({
-  costField: { flexGrow: 2, flexBasis: 100 },
+  costField: { flexGrow: 2, flexBasis: 150 },
   packField: { flexGrow: 1, flexBasis: 80 },
 });

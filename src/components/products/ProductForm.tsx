@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { DiscardDialog } from '@/components/ui/ConfirmDialog';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -12,7 +13,8 @@ import type { Material } from '@/domain/records';
 import { materialsQuery, type CostedProduct } from '@/lib/db/catalog';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { useMoneyFormat } from '@/lib/hooks/useSelection';
-import { showSnackbar } from '@/store/snackbar';
+import { dismissSnackbar, showSnackbar } from '@/store/snackbar';
+import { CONTROL_FONT_SCALE_LIMIT } from '@/theme/tokens';
 import { CatalogPickerSheet } from './CatalogPickerSheet';
 import { CostFigures } from './CostFigures';
 import { DeleteButton } from './DeleteButton';
@@ -27,6 +29,16 @@ export function ProductForm({ product }: { product: CostedProduct | null }): Rea
   const { lines, setLines } = form;
   const guard = useDiscardGuard(form.isDirty);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  // A message from the previous screen would read as this form's confirmation.
+  useEffect(dismissSnackbar, []);
+  // At large text sizes, pinning the figures would leave no room for the fields.
+  const areFiguresPinned = useWindowDimensions().fontScale <= CONTROL_FONT_SCALE_LIMIT;
+  const figures = (
+    <Card testID="product-costing">
+      <CostFigures priceCents={form.price.value ?? 0} usages={form.usages} />
+    </Card>
+  );
 
   function linkMaterial(material: Material): void {
     if (lines.some((line) => line.material.id === material.id)) return;
@@ -45,9 +57,7 @@ export function ProductForm({ product }: { product: CostedProduct | null }): Rea
       header={<ScreenHeader title={product ? 'Edit product' : 'New product'} />}
       footer={
         <>
-          <Card testID="product-costing">
-            <CostFigures priceCents={form.price.value ?? 0} usages={form.usages} />
-          </Card>
+          {areFiguresPinned && figures}
           <SaveButton
             isDisabled={form.hasError}
             failureMessage={form.failureMessage}
@@ -77,6 +87,7 @@ export function ProductForm({ product }: { product: CostedProduct | null }): Rea
             onRemove={() => setLines(lines.filter((other) => other !== line))}
           />
         ))}
+        {!areFiguresPinned && figures}
         {product && <DeleteButton kind="product" record={product} onDeleted={guard.closeScreen} />}
       </ScrollBody>
       <DiscardDialog guard={guard} />

@@ -36,7 +36,11 @@ function ProductCard({ product }: { product: CostedProduct }): ReactNode {
   const money = useMoneyFormat();
   return (
     <TouchableCard onPress={() => router.navigate(`/product/${id}`)} testID="product-card">
-      <RowContent title={name} trailing={<Amount text={money.formatAmount(priceCents)} />} />
+      <RowContent
+        title={name}
+        caption={usages.length === 0 ? 'Add its materials to see its cost' : undefined}
+        trailing={<Amount text={money.formatAmount(priceCents)} />}
+      />
       <CostFigures priceCents={priceCents} usages={usages} />
       {usages.map(({ material }) => (
         <DeletedMaterialWarning key={material.id} material={material} />

@@ -14,7 +14,7 @@ export function TabScene({
   return (
     <View style={[layout.fill, !isSelected && styles.hidden]}>
       <QueriesEnabledContext value={isSelected}>{children}</QueriesEnabledContext>
-      <SnackbarHost />
+      <SnackbarHost position="bottom" />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { layout, useCardContentWidth, useFittedFontSize } from '@/theme/layout';
+import { estimateWidthEm, layout, useCardContentWidth, useFittedFontSize } from '@/theme/layout';
 import { SPACING, TEXT_VARIANTS, type ColorName } from '@/theme/tokens';
 import { Text } from './Text';
 
@@ -13,7 +13,11 @@ export interface Figure {
 
 /** A card's main figure. It shrinks to stay on one line. */
 export function HeroFigure({ label, text, color, testID }: Figure): ReactNode {
-  const fontSize = useFittedFontSize(text, useCardContentWidth(), TEXT_VARIANTS.hero.fontSize);
+  const fontSize = useFittedFontSize(
+    estimateWidthEm(text),
+    useCardContentWidth(),
+    TEXT_VARIANTS.hero.fontSize,
+  );
   return (
     <View>
       <Text variant="label" color="muted">
@@ -37,7 +41,7 @@ interface FigureRowProps {
 export function FigureRow({ figures, variant = 'section' }: FigureRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const fittedFontSize = useFittedFontSize(
-    figures.map((figure) => figure.text.padEnd(6, '0')).join(''),
+    estimateWidthEm(figures.map((figure) => figure.text.padEnd(6, '0')).join('')),
     useCardContentWidth() - figures.length * SPACING.small * fontScale,
     TEXT_VARIANTS[variant].fontSize,
   );

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '@/theme/layout';
 import { SPACING } from '@/theme/tokens';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_TEXT_WIDTH = 105;
 
 interface RowContentProps {
   title: string;
@@ -24,11 +26,12 @@ export function RowContent({
   trailing,
   numberOfLines,
 }: RowContentProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[layout.iconRow, styles.content]}>
       {icon && <IconBadge name={icon} />}
       <View style={[layout.spreadRow, layout.fill]}>
-        <View style={styles.text}>
+        <View style={[styles.content, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="row" numberOfLines={numberOfLines}>
             {title}
           </Text>
@@ -86,7 +89,6 @@ export function OptionRow({ isSelected, onPress, ...content }: OptionRowProps): 
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, flexShrink: 1 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

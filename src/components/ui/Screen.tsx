@@ -10,10 +10,12 @@ interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Stays above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** False when the screen shows messages itself. */
+  hasSnackbar?: boolean;
 }
 
 /** The frame of every screen outside the tabs: a centered column inside the safe area. */
-export function Screen({ header, footer, children }: ScreenProps): ReactNode {
+export function Screen({ header, footer, hasSnackbar = true, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -25,7 +27,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
         {header}
         <View style={layout.fill}>
           {children}
-          <SnackbarHost />
+          {hasSnackbar && <SnackbarHost />}
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>

@@ -10,20 +10,18 @@ const MAX_SEARCH_LENGTH = 200;
 
 interface SearchFieldProps {
   label: string;
-  placeholder?: string;
   value: string;
   error?: string;
   onChangeText: (text: string) => void;
   onSubmitEditing?: () => void;
 }
 
-export function SearchField({ label, placeholder = label, ...props }: SearchFieldProps): ReactNode {
+export function SearchField(props: SearchFieldProps): ReactNode {
   return (
     <View>
       <TextField
         {...props}
-        label={label}
-        placeholder={placeholder}
+
         isLabelHidden
         autoCorrect={false}
         maxLength={MAX_SEARCH_LENGTH}

@@ -4,13 +4,29 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { reportWriteFailure } from '@/lib/hooks/useSubmission';
-import { dismissSnackbar, showSnackbar, useSnackbar } from '@/store/snackbar';
+import {
+  dismissSnackbar,
+  showSnackbar,
+  useSnackbar,
+  type SnackbarMessage,
+  type SnackbarPosition,
+} from '@/store/snackbar';
 import { MIN_TOUCH_SIZE, RADIUS, TEXT_VARIANTS } from '@/theme/tokens';
 
-/** Each screen has its own host, so the message sits above that screen's footer or tab bar. */
-export function SnackbarHost(): ReactNode {
+export function undoMessage({ text, undoChange }: SnackbarMessage): void {
+  dismissSnackbar();
+  undoChange?.().then(() => showSnackbar(`Undone: ${text}`), reportWriteFailure);
+}
+
+/**
+ * Each screen has its own host, so the message sits above that screen's footer or tab bar.
+ * With `position`, the host shows only the messages for that position.
+ */
+export function SnackbarHost({ position }: { position?: SnackbarPosition }): ReactNode {
   const isFocused = useIsFocused();
-  const message = useSnackbar((state) => (isFocused ? state.message : null));
+  const message = useSnackbar((state) =>
+    isFocused && (position ?? state.position) === state.position ? state.message : null,
+  );
   useAnnouncement(message?.text);
   if (message === null) return null;
 
@@ -19,7 +35,7 @@ export function SnackbarHost(): ReactNode {
     label: 'Undo',
     labelStyle: TEXT_VARIANTS.row,
     contentStyle: styles.action,
-    onPress: () => void undoChange().then(() => showSnackbar('Undone'), reportWriteFailure),
+    onPress: () => undoMessage(message),
   };
   return (
     <Snackbar
@@ -28,7 +44,7 @@ export function SnackbarHost(): ReactNode {
       elevation={0}
       action={action}
       onDismiss={dismissSnackbar}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, position === 'top' && styles.topWrapper]}
       style={styles.snackbar}
     >
       {text}
@@ -38,6 +54,7 @@ export function SnackbarHost(): ReactNode {
 
 const styles = StyleSheet.create({
   wrapper: { paddingBottom: 0 },
+  topWrapper: { top: 0, bottom: 'auto' },
   snackbar: { borderRadius: RADIUS.field },
   action: { minHeight: MIN_TOUCH_SIZE },
 });

@@ -82,23 +82,23 @@ export function createAccountService(dependencies: AccountServiceDependencies): 
     const session = await requestSession(dependencies);
     if ('status' in session) return session;
 
-    return runTransition(async (account): Promise<SignInOutcome> => {
-      if (account === null || account.isGuest || account.id === session.account.id) {
-        await beginSession(session);
-        return { status: 'signedIn' };
-      }
-      return {
-        status: 'differentAccount',
-        contactEmail: session.account.contactEmail,
-        unsyncedCount: await readUnsyncedCount(),
-        confirmSwitch: () =>
-          runTransition(async () => {
-            await endSession(account.id);
-            await beginSession(session);
-          }),
-        abandonSwitch: () => void revokeTokens(api, extractTokens(session)),
-      };
-    });
+    const account = await enqueueTransition(readAccount);
+    if (account === null || account.isGuest || account.id === session.account.id) {
+      await runTransition(() => beginSession(session));
+      return { status: 'signedIn' };
+    }
+    // Not a transition yet: the sync status must stay `needsSignIn` while the user decides.
+    return {
+      status: 'differentAccount',
+      contactEmail: session.account.contactEmail,
+      unsyncedCount: await readUnsyncedCount(),
+      confirmSwitch: () =>
+        runTransition(async () => {
+          await endSession(account.id);
+          await beginSession(session);
+        }),
+      abandonSwitch: () => void revokeTokens(api, extractTokens(session)),
+    };
   }
 
   async function signOut(): Promise<SignOutOutcome> {

@@ -4,14 +4,14 @@ import { findRecord } from './recordTable';
 import { countLiveBusinesses } from './rowCounts';
 import { syncSummaryQuery } from './syncQueries';
 
-/** The account and the open business, read together so that a screen never sees one outdated. */
+/** The account and the selected business, deleted or not, read together so that they agree. */
 export const selectionQuery = defineQuery(
   ['account', 'business'],
   async (sql, businessId: string | null) => {
     const business = businessId === null ? null : await findRecord(sql, 'business', businessId);
     return {
       account: await accountQuery.read(sql),
-      business: business?.deletedAt === null ? business : null,
+      business,
     };
   },
 );

@@ -24,7 +24,7 @@ const TOTALS_COLUMNS = `
 
 const FROM_RANGE = 'FROM dailyTotal WHERE businessId = ? AND date BETWEEN ? AND ?';
 
-const ALL_TIME: DateRange = { startDate: '0000-01-01', endDate: '9999-12-31' };
+export const ALL_TIME: DateRange = { startDate: '0000-01-01', endDate: '9999-12-31' };
 
 const PERIOD_PREFIX_LENGTHS = { day: 10, month: 7 };
 

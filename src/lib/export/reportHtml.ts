@@ -1,12 +1,11 @@
 import escapeHtml from 'escape-html';
 import { PARTIAL_MONTH_FOOTNOTE } from '@/domain/analytics';
-import { formatMargin } from '@/domain/arithmetic';
 import { formatDate, formatDateRange } from '@/domain/calendar';
 import type { MoneyFormat } from '@/domain/money';
 import type { EntryType } from '@/domain/records';
 import { listTaxLines, TAX_DISCLAIMER, type TaxEstimate } from '@/domain/tax';
 import { formatCount } from '@/domain/text';
-import type { Totals } from '@/domain/totals';
+import { listTotalsFigures, type Totals } from '@/domain/totals';
 import { LIGHT_COLORS as colors } from '@/theme/tokens';
 import type { Report } from './report';
 
@@ -43,13 +42,9 @@ function renderTotals({ totals }: Report, money: MoneyFormat): string {
 }
 
 function renderMonths({ months, totals }: Report, money: MoneyFormat): string {
-  const listCells = (
-    label: string,
-    { earningsCents, expensesCents, netCents }: Totals,
-  ): string[] => [
+  const listCells = (label: string, rowTotals: Totals): string[] => [
     label,
-    ...[earningsCents, expensesCents, netCents].map(money.formatAmount),
-    formatMargin(netCents, earningsCents),
+    ...listTotalsFigures(rowTotals, money.formatAmount).map((figure) => figure.text),
   ];
   const rows = months.map((month) =>
     listCells(formatDate(month.period, 'monthAndYear') + (month.isPartial ? '*' : ''), month),
@@ -87,12 +82,22 @@ function renderTaxEstimate(estimate: TaxEstimate, money: MoneyFormat): string {
   return `<section><h2>Tax estimate for ${estimate.year}</h2>${renderTable([scope, 'Amount'], rows)}</section>`;
 }
 
+/** Android prints this on every page. iOS has no page margin boxes, and leaves it out. */
+function renderPageFooter({ business, range }: Report): string {
+  const escapedTitle = [...`${business.name}, ${formatDateRange(range)}`]
+    .map((character) => `\\${character.codePointAt(0)?.toString(16)} `)
+    .join('');
+  return `@page { font: 8pt sans-serif; color: ${colors.muted};
+    @bottom-left { content: "${escapedTitle}"; }
+    @bottom-right { content: "Page " counter(page) " of " counter(pages); } }`;
+}
+
 export function renderReportHtml(report: Report, money: MoneyFormat): string {
   const { business, range, today } = report;
   const name = escapeHtml(business.name);
   return `<!DOCTYPE html>
     <html lang="en">
-      <head><meta charset="utf-8"><title>${name}: profit report</title><style>${STYLES}</style></head>
+      <head><meta charset="utf-8"><title>${name}: profit report</title><style>${STYLES}${renderPageFooter(report)}</style></head>
       <body>
         <h1>${name}</h1>
         <p>Profit report, ${formatDateRange(range)}</p>

@@ -1,6 +1,7 @@
 import type { EntryInput } from '@/domain/entryDraft';
 import { formatEntryTitle, type EntryTitleFields } from '@/domain/entryTitle';
-import type { Entry } from '@/domain/records';
+import type { Entry, RecordFields } from '@/domain/records';
+import { restoreBusinessesWithPendingEntries } from '@/lib/db/businessRestoration';
 import { deleteRecord, restoreRecord, saveRecord } from '@/lib/db/localEdits';
 import { showSnackbar } from '@/store/snackbar';
 import { useRuntime } from './useRuntime';
@@ -16,9 +17,19 @@ interface EntryActions {
 }
 
 export function useEntryActions(): EntryActions {
-  const { database, services } = useRuntime();
-  const businessId = useBusiness().id;
+  const { database, services, queryClient } = useRuntime();
+  const { id: businessId, deletedAt: businessDeletedAt } = useBusiness();
   const money = useMoneyFormat();
+
+  async function saveEntry(fields: RecordFields<'entry'>, id: string): Promise<void> {
+    await saveRecord(database, 'entry', fields, id);
+    if (businessDeletedAt === null) return;
+    // Another device deleted the business. Screens must see it restored before the form closes.
+    await database.write(['business'], (sql) =>
+      restoreBusinessesWithPendingEntries(sql, database.getCurrentTime()),
+    );
+    await queryClient.refetchQueries();
+  }
 
   function confirmChange(
     verb: string,
@@ -31,14 +42,14 @@ export function useEntryActions(): EntryActions {
   }
 
   return {
-    async createEntry(input, id) {
+    async createEntry(input, id = database.generateId()) {
       const createdAt = database.getCurrentTime().toISOString();
-      const entry = await saveRecord(database, 'entry', { ...input, businessId, createdAt }, id);
-      confirmChange('Saved', input, () => deleteRecord(database, 'entry', entry.id));
+      await saveEntry({ ...input, businessId, createdAt }, id);
+      confirmChange('Saved', input, () => deleteRecord(database, 'entry', id));
     },
     async updateEntry(previous, input) {
-      await saveRecord(database, 'entry', { ...previous, ...input }, previous.id);
-      confirmChange('Saved', input, () => saveRecord(database, 'entry', previous, previous.id));
+      await saveEntry({ ...previous, ...input }, previous.id);
+      confirmChange('Saved', input, () => saveEntry(previous, previous.id));
     },
     async deleteEntry(entry) {
       await deleteRecord(database, 'entry', entry.id);

@@ -73,14 +73,20 @@ export function usePagedQuery<Parameters, Row>(
       lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined,
     placeholderData: keepPreviousData,
   });
+
+  async function fetchOneMorePage(): Promise<void> {
+    if (!hasNextPage) return;
+    // Cancelling a rerun in progress would leave the loaded pages outdated, so this waits for it.
+    const result = await fetchNextPage({ cancelRefetch: false });
+    if (result.data?.pages.length === data?.pages.length)
+      await fetchNextPage({ cancelRefetch: false });
+  }
+
   const rows = data?.pages.flat();
   return {
     // The previous parameters' empty result must not show the new parameters' empty state.
     rows: isPlaceholderData && rows?.length === 0 ? undefined : rows,
     parametersKey: JSON.stringify(parameters),
-    loadNextPage() {
-      // Cancelling a rerun that is in progress would leave the loaded pages outdated.
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-    },
+    loadNextPage: () => void fetchOneMorePage(),
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { updatePreferences } from '@/store/preferences';
+import { dismissSnackbar } from '@/store/snackbar';
 import { blockDoubleTap } from '@/store/touchBlocking';
 import { useGoHome } from './useGoBack';
 import { useOptionalBusiness } from './useSelection';
@@ -18,6 +19,7 @@ export function useOpenBusiness(): (businessId: string) => void {
 
   return (businessId) => {
     blockDoubleTap();
+    dismissSnackbar();
     updatePreferences({ businessId });
     setRequestedId(businessId);
   };

@@ -52,6 +52,10 @@ export class AppDriver {
   /** Sets the phone's clock, which keeps running, and brings the app to the foreground. */
   async setClock(instant) {
     await this.page.clock.setSystemTime(new Date(instant));
+    await this.bringToForeground();
+  }
+
+  async bringToForeground() {
     await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   }
 
