@@ -13,7 +13,7 @@ export type SaleFields = Pick<Entry, 'productId' | 'quantity' | 'amountCents' | 
 export interface SaleGroup extends SaleFields {
   earlierCount: number;
   todayCount: number;
-  firstSaleTime: string;
+  firstSaleTimeToday: string | null;
   lastSaleTime: string;
 }
 
@@ -50,8 +50,8 @@ function isListPriceSale(group: SaleGroup, product: TileProduct): boolean {
   return group.amountCents === product.priceCents && (group.quantity ?? 1) === 1;
 }
 
-function isEarlierOneOffSale({ productId, earlierCount, todayCount }: SaleGroup): boolean {
-  return productId === null && earlierCount < MIN_USUAL_SALE_COUNT && todayCount === 0;
+function isOccasionalSale({ productId, earlierCount }: SaleGroup): boolean {
+  return productId === null && earlierCount < MIN_USUAL_SALE_COUNT;
 }
 
 /** Returns the sale of one unit of `product` at its price. */
@@ -93,12 +93,6 @@ function createGroupCandidate(group: SaleGroup, productName: string | null): Can
   };
 }
 
-/** Orders by newest day first and, within a day, by first sale, so a new tile comes after them. */
-function compareFirstSale(a: SaleGroup, b: SaleGroup): number {
-  const dayOrder = compareText(b.firstSaleTime.slice(0, 10), a.firstSaleTime.slice(0, 10));
-  return dayOrder || compareText(a.firstSaleTime, b.firstSaleTime);
-}
-
 /** Products and usual sales by how often they sold before today, then today's other sales. */
 function rankCandidates(
   products: readonly TileProduct[],
@@ -107,16 +101,18 @@ function rankCandidates(
   const productCandidates = products
     .filter((product) => product.priceCents > 0)
     .map((product) => createProductCandidate(product, newestFirst));
-  const saleCandidates = newestFirst
-    .filter((group) => group.productId === null && !isEarlierOneOffSale(group))
-    .sort(compareFirstSale)
+  const usualSales = newestFirst
+    .filter((group) => group.productId === null && !isOccasionalSale(group))
+    .sort((a, b) => a.amountCents - b.amountCents || compareText(a.category, b.category))
     .map((group) => createGroupCandidate(group, null));
-  const usualSales = saleCandidates.filter((sale) => sale.earlierCount >= MIN_USUAL_SALE_COUNT);
-  const occasionalSales = saleCandidates.filter((sale) => sale.earlierCount < MIN_USUAL_SALE_COUNT);
+  const todaysSales = newestFirst
+    .filter((group) => isOccasionalSale(group) && group.todayCount > 0)
+    .sort((a, b) => compareText(a.firstSaleTimeToday ?? '', b.firstSaleTimeToday ?? ''))
+    .map((group) => createGroupCandidate(group, null));
 
   return [
     ...[...productCandidates, ...usualSales].sort((a, b) => b.earlierCount - a.earlierCount),
-    ...occasionalSales,
+    ...todaysSales,
   ];
 }
 
@@ -144,10 +140,13 @@ export function selectQuickSales(
   const ranked = rankCandidates(products, newestFirst);
   const fixedCount = (products.length < SMALL_TILE_COUNT ? SMALL_TILE_COUNT : MAX_TILE_COUNT) - 1;
 
+  const earlierOccasionalSales = groups
+    .filter((group) => isOccasionalSale(group) && group.todayCount === 0)
+    .map((group) => createGroupCandidate(group, null));
   const latestRemaining = [
     ...ranked.slice(fixedCount),
     ...listProductVariants(products, groups),
-    ...groups.filter(isEarlierOneOffSale).map((group) => createGroupCandidate(group, null)),
+    ...earlierOccasionalSales,
   ]
     .sort((a, b) => compareText(b.lastSaleTime, a.lastSaleTime))
     .slice(0, 1);

@@ -35,7 +35,8 @@ function selectSaleGroups(sql: SqlConnection, day: BusinessDay): Promise<SaleGro
      )
      SELECT productId, quantity, amountCents, category,
        sum(date < $today) AS earlierCount, sum(date = $today) AS todayCount,
-       min(saleTime) AS firstSaleTime, max(saleTime) AS lastSaleTime
+       min(saleTime) FILTER (WHERE date = $today) AS firstSaleTimeToday,
+       max(saleTime) AS lastSaleTime
      FROM (SELECT * FROM earlierSale UNION ALL ${selectSales} AND date = $today)
      GROUP BY productId, quantity, amountCents, category`,
     { $businessId: day.businessId, $today: day.today },
