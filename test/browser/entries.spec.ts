@@ -56,7 +56,7 @@ test.describe('with an earning of 100 and an expense of 30', () => {
 });
 
 test('scrolling loads further pages until the oldest entry', async ({ app, page }) => {
-  await app.startWithSample(120);
+  await app.startWithSample(400);
   await app.logEntry('1', { date: '2001-02-03' });
   await app.openTab('Entries');
   await app.entryRows.first().hover();

@@ -76,6 +76,7 @@ export function CatalogPickerSheet<Row extends { id: string; name: string }>({
           <PagedList
             {...matches}
             contentContainerStyle={null}
+            ItemSeparatorComponent={null}
             renderItem={({ item }) => (
               <OptionRow
                 title={item.name}

@@ -1,7 +1,8 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import type { PagedRows } from '@/lib/hooks/useLiveQuery';
 import { layout } from '@/theme/layout';
+import { SPACING } from '@/theme/tokens';
 
 interface PagedListProps<Row> extends PagedRows<Row>, Omit<FlatListProps<Row>, 'data'> {
   /** Shown once the query has returned no rows, never while it is loading. */
@@ -28,8 +29,20 @@ export function PagedList<Row>({
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={emptyState}
-      contentContainerStyle={layout.scrollContent}
+      ItemSeparatorComponent={RowSpacer}
+      ListHeaderComponentStyle={styles.spacer}
+      contentContainerStyle={[layout.scrollContent, styles.content]}
       {...listProps}
     />
   );
 }
+
+function RowSpacer(): ReactNode {
+  return <View style={styles.spacer} />;
+}
+
+const styles = StyleSheet.create({
+  // A gap belongs to no row, and FlatList renders the wrong rows when an offset falls into one.
+  content: { gap: 0 },
+  spacer: { paddingBottom: SPACING.medium },
+});
