@@ -2,12 +2,12 @@
 import '@expo/metro-runtime';
 import { randomUUID } from 'expo-crypto';
 import { playHapticTick } from '@/lib/services/haptics';
-import { openSqliteConnection } from '@/lib/services/sqlite';
 import { startApp } from '@/startApp';
 import { seedFromQueryString } from './sample/seedFromQueryString';
 import { SERVER_URL_STORAGE_KEY } from './serverUrlOverride';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserSharing } from './standIns/browserSharing';
+import { openBrowserConnection } from './standIns/browserSqlite';
 import {
   applyBrowserAppearance,
   localStorageTokenStore,
@@ -24,7 +24,7 @@ async function startPreview(): Promise<void> {
   await seedFromQueryString(new URLSearchParams(location.search));
   startApp({
     serverUrl,
-    openConnection: openSqliteConnection,
+    openConnection: openBrowserConnection,
     generateId: randomUUID,
     subscribeToConnectivity: subscribeToBrowserConnectivity,
     applyAppearance: applyBrowserAppearance,

@@ -3,8 +3,8 @@ import * as z from 'zod';
 import { accountQuery, createGuestAccount } from '@/lib/db/account';
 import { initializeDatabase } from '@/lib/db/database';
 import { createPreferenceStorage } from '@/lib/db/preferences';
-import { openSqliteConnection } from '@/lib/services/sqlite';
 import { loadPreferences, updatePreferences } from '@/store/preferences';
+import { openBrowserConnection } from '../standIns/browserSqlite';
 import { insertSampleRecords } from './sampleRecords';
 
 const countSchema = z.coerce.number().int().min(0).max(1_000_000);
@@ -20,7 +20,7 @@ export async function seedFromQueryString(query: URLSearchParams): Promise<void>
     .safeParse(Object.fromEntries(query)).data;
   if (sizes === undefined) return;
 
-  const database = await initializeDatabase(await openSqliteConnection(), {
+  const database = await initializeDatabase(await openBrowserConnection(), {
     getCurrentTime: () => new Date(),
     generateId: randomUUID,
   });

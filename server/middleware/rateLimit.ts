@@ -14,7 +14,7 @@ export const DEFAULT_RATE_LIMITS: RateLimits = {
   // Many phones can share one address, behind a carrier's NAT or a venue's Wi-Fi.
   signInsPerAddress: 60,
   refreshesPerAddress: 300,
-  // Uploading or restoring 100,000 entries takes about 100 requests.
+  // Uploading 100,000 entries takes about 200 requests, and restoring them 100.
   requestsPerAccount: 1200,
 };
 

@@ -233,13 +233,13 @@ test('two offline devices that create the same goal and link end with one of eac
 });
 
 describe('batches', () => {
-  test('hold at most 1,000 rows', async () => {
+  test('hold at most 500 rows', async () => {
     const { phone, businessId } = await setUpPhone();
-    await insertEntries(phone, 2500, () => ({ businessId }));
+    await insertEntries(phone, 1200, () => ({ businessId }));
 
     await syncDevices(phone);
 
-    expect(phone.pushedRowCounts).toEqual([1000, 1000, 500]);
+    expect(phone.pushedRowCounts).toEqual([500, 500, 200]);
   });
 
   test('stay under 5 MB when every character of each note is escaped', async () => {

@@ -156,7 +156,7 @@ describe('an upgrade', () => {
       lastSyncedAt: null,
     });
     expect(await phone.runQuery(uploadProgressQuery)).toEqual({
-      uploadedRowCount: 1000,
+      uploadedRowCount: 500,
       totalRowCount: 1500,
     });
     expect(await phone.runQuery(businessUploadsQuery, { limit: 50, offset: 0 })).toMatchObject([

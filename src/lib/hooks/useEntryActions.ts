@@ -42,7 +42,8 @@ export function useEntryActions(): EntryActions {
   }
 
   return {
-    async createEntry(input, id = database.generateId()) {
+    async createEntry(input, chosenId) {
+      const id = chosenId ?? database.generateId();
       const createdAt = database.getCurrentTime().toISOString();
       await saveEntry({ ...input, businessId, createdAt }, id);
       confirmChange('Saved', input, () => deleteRecord(database, 'entry', id));

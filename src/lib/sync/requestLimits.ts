@@ -4,6 +4,8 @@ import { TimeoutError } from './timeout';
 export const REQUEST_TIMEOUT_MS = 30_000;
 const MAX_REQUEST_TIMEOUT_MS = 240_000;
 const MIN_BATCH_ROW_COUNT = 10;
+// Half of what the server accepts: a sale waits in the database queue behind one batch's results.
+const MAX_BATCH_ROW_COUNT = MAX_PUSH_ROW_COUNT / 2;
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8. Each row's keys take only 1, and that margin
 // covers the separators and the rest of the request body.
@@ -12,7 +14,7 @@ const MAX_BATCH_JSON_LENGTH = MAX_PUSH_BYTE_COUNT / 3;
 /** Adapts requests to the connection, so that a weak signal makes slow progress instead of none. */
 export class RequestLimits {
   timeoutMs = REQUEST_TIMEOUT_MS;
-  batchRowCount = MAX_PUSH_ROW_COUNT;
+  batchRowCount = MAX_BATCH_ROW_COUNT;
 
   recordFailedSync(error: unknown): void {
     this.batchRowCount = Math.max(MIN_BATCH_ROW_COUNT, Math.floor(this.batchRowCount / 4));
@@ -23,7 +25,7 @@ export class RequestLimits {
   }
 
   recordSuccessfulPush(): void {
-    this.batchRowCount = Math.min(MAX_PUSH_ROW_COUNT, this.batchRowCount * 2);
+    this.batchRowCount = Math.min(MAX_BATCH_ROW_COUNT, this.batchRowCount * 2);
   }
 
   recordSuccessfulSync(): void {
