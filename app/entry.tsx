@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { EntryForm } from '@/components/entryForm/EntryForm';
 import { entryParametersSchema } from '@/components/entryForm/entryLinks';
 import { NotFoundScreen } from '@/components/shell/MessageScreen';
+import { TouchBlocker } from '@/components/shell/TouchBlocker';
 import { entryFormQuery } from '@/lib/db/entryForm';
 import { useLiveQuery } from '@/lib/hooks/useLiveQuery';
 import { useBusiness } from '@/lib/hooks/useSelection';
@@ -20,5 +21,11 @@ export default function EntryScreen(): ReactNode {
   });
   if (data === undefined) return null;
   if (parameters.id !== undefined && data.entry === null) return <NotFoundScreen />;
-  return <EntryForm key={data.entry?.id} data={data} parameters={parameters} />;
+  // iOS presents this screen above the root layout and its TouchBlocker.
+  return (
+    <>
+      <EntryForm key={data.entry?.id} data={data} parameters={parameters} />
+      <TouchBlocker />
+    </>
+  );
 }

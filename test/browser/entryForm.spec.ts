@@ -134,3 +134,11 @@ test('Undo after "Save and add another" removes that entry', async ({ app }) => 
   await app.tapButtons('+ Earning', '5', 'Save and add another', 'Undo', '7', 'Save');
   await expect(app.netProfit).toHaveText('$7.00');
 });
+
+test('a double tap on Duplicate saves nothing', async ({ app }) => {
+  await app.logEntry('12');
+  await app.tapButtons(/^Sales Today/);
+  await app.getButton('Duplicate').dblclick({ delay: 50 });
+  await app.tapButtons('Close');
+  await expect(app.netProfit).toHaveText('$12.00');
+});

@@ -13,7 +13,7 @@ import type { EntryFormState } from './useEntryForm';
 
 const INPUT_WIDTH_SHARE = 0.62;
 
-/** Android keeps another field's keyboard open when focus moves to a field that wants none. */
+/** Android keeps another field's keyboard open when focus moves to one that suppresses it. */
 function closeAndroidKeyboard(): void {
   if (Platform.OS === 'android' && Keyboard.isVisible()) Keyboard.dismiss();
 }

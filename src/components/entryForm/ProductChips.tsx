@@ -71,7 +71,7 @@ export function ProductChips({
           style={styles.addChip}
         />
       );
-    // Without a label row, the stepper takes the other chips' place.
+    // Without a label row, the stepper replaces the other chips.
     if (isCompact && product) {
       return (
         <View style={[layout.row, styles.spreadRow]}>

@@ -19,6 +19,7 @@ import { useSubmission } from '@/lib/hooks/useSubmission';
 import { useToday } from '@/store/deviceStatus';
 import { getLastCategory, setLastCategory } from '@/store/preferences';
 import { dismissSnackbar, showSnackbar } from '@/store/snackbar';
+import { blockDoubleTap } from '@/store/touchBlocking';
 import type { EntryParameters } from './entryLinks';
 
 export interface EntryFormState extends DraftValidation {
@@ -105,6 +106,8 @@ export function useEntryForm(data: EntryFormData, parameters: EntryParameters): 
     saveAndClose: () => saveEntry(guard.closeScreen),
     saveAndAddAnother: () => saveEntry(startNextEntry),
     duplicateEntry() {
+      // A save button replaces Duplicate at the same position.
+      blockDoubleTap();
       setDraft({ ...draft, date: null });
       setEntryId(database.generateId());
       showSnackbar('This is a copy, dated today. Save to add it.');

@@ -110,7 +110,7 @@ export function SheetForm({ isDirty, footer, children }: SheetFormProps): ReactN
   );
 }
 
-/** The part of a sheet that stays in place while its list scrolls. */
+/** The part of a sheet that stays fixed while its list scrolls. */
 export function SheetSection({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   return <View style={styles.section}>{children}</View>;

@@ -54,7 +54,8 @@ export function SnackbarHost({ position }: { position?: SnackbarPosition }): Rea
 
 const styles = StyleSheet.create({
   wrapper: { paddingBottom: 0 },
-  topWrapper: { top: 0, bottom: 'auto' },
+  // Stops short of the Settings button, so that a tap meant for it cannot hit Undo.
+  topWrapper: { top: 0, bottom: 'auto', left: 0, right: MIN_TOUCH_SIZE, width: 'auto' },
   snackbar: { borderRadius: RADIUS.field },
   action: { minHeight: MIN_TOUCH_SIZE },
 });
