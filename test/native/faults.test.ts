@@ -78,7 +78,7 @@ describe('a database whose migration fails', () => {
 
   beforeEach(async () => {
     [{ user_version: schemaVersion }] = await getConnection().selectRows('PRAGMA user_version');
-    // The first migration then runs again, and finds its tables in place.
+    // The first migration then runs again, and finds that its tables exist.
     await getConnection().runScript('PRAGMA user_version = 0');
     await launchApp();
     expect(takeConsoleMessages()).toEqual([expect.stringContaining('already exists')]);

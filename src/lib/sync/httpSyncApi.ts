@@ -16,8 +16,8 @@ interface HttpRequest {
 }
 
 /**
- * Returns the client of the server at `baseUrl`. A captive portal or a proxy can answer in the
- * server's place with any status, so a response counts only if its body has the API's shape.
+ * Returns the client of the server at `baseUrl`. A captive portal or a proxy can answer instead
+ * of the server with any status, so a response counts only if its body has the API's shape.
  */
 export function createHttpSyncApi(baseUrl: string): SyncApi {
   async function sendRequest({
