@@ -68,7 +68,6 @@ const DATE_PATTERNS = {
   shortMonth: 'MMM',
   month: 'MMMM',
   monthAndYear: 'MMMM yyyy',
-  weekday: 'EEE',
   day: 'MMM d',
   dayAndYear: 'MMM d, yyyy',
 };

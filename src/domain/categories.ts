@@ -1,5 +1,5 @@
 import type { EntryType } from './records';
-import { collapseWhitespace, normalizeForSearch } from './text';
+import { normalizeForSearch, normalizeSearchInput } from './text';
 
 export const SALES_CATEGORY = 'Sales';
 
@@ -42,6 +42,6 @@ export function rankCategories(usages: readonly CategoryUsage[]): CategoriesByTy
 
 /** Returns the existing category that `text` spells, ignoring case, accents and spacing. */
 export function findCategory(categories: readonly string[], text: string): string | undefined {
-  const key = normalizeForSearch(collapseWhitespace(text));
+  const key = normalizeSearchInput(text);
   return categories.find((category) => normalizeForSearch(category) === key);
 }

@@ -5,7 +5,8 @@
  * one more sale today leaves unchanged, and only the last position follows the latest sale.
  */
 import { SALES_CATEGORY } from './categories';
-import type { Entry, Product } from './records';
+import type { DraftProduct } from './entryDraft';
+import type { Entry } from './records';
 
 export type SaleFields = Pick<Entry, 'productId' | 'quantity' | 'amountCents' | 'category'>;
 
@@ -28,8 +29,6 @@ export interface QuickSale extends NamedSale {
   todayCount: number;
 }
 
-type TileProduct = Pick<Product, 'id' | 'name' | 'priceCents'>;
-
 interface Candidate {
   tile: QuickSale;
   earlierCount: number;
@@ -46,7 +45,7 @@ function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
-function isListPriceSale(group: SaleGroup, product: TileProduct): boolean {
+function isListPriceSale(group: SaleGroup, product: DraftProduct): boolean {
   return group.amountCents === product.priceCents && (group.quantity ?? 1) === 1;
 }
 
@@ -55,7 +54,7 @@ function isOccasionalSale({ productId, earlierCount }: SaleGroup): boolean {
 }
 
 /** Returns the sale of one unit of `product` at its price. */
-export function createListPriceSale(product: TileProduct): NamedSale {
+export function createListPriceSale(product: DraftProduct): NamedSale {
   const { id, name, priceCents } = product;
   return {
     productId: id,
@@ -67,7 +66,7 @@ export function createListPriceSale(product: TileProduct): NamedSale {
 }
 
 function createProductCandidate(
-  product: TileProduct,
+  product: DraftProduct,
   newestFirst: readonly SaleGroup[],
 ): Candidate {
   const groups = newestFirst.filter((group) => group.productId === product.id);
@@ -95,7 +94,7 @@ function createGroupCandidate(group: SaleGroup, productName: string | null): Can
 
 /** Products and usual sales by how often they sold before today, then today's other sales. */
 function rankCandidates(
-  products: readonly TileProduct[],
+  products: readonly DraftProduct[],
   newestFirst: readonly SaleGroup[],
 ): Candidate[] {
   const productCandidates = products
@@ -118,7 +117,7 @@ function rankCandidates(
 
 /** Today's discounted and multi-unit product sales. Older ones could carry an outdated price. */
 function listProductVariants(
-  products: readonly TileProduct[],
+  products: readonly DraftProduct[],
   groups: readonly SaleGroup[],
 ): Candidate[] {
   return groups
@@ -133,7 +132,7 @@ function listProductVariants(
 
 /** `products` must be live and in name order, which breaks ties. */
 export function selectQuickSales(
-  products: readonly TileProduct[],
+  products: readonly DraftProduct[],
   groups: readonly SaleGroup[],
 ): QuickSale[] {
   const newestFirst = [...groups].sort((a, b) => compareText(b.lastSaleTime, a.lastSaleTime));

@@ -18,6 +18,15 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
 
+export function formatEntryCount(entryCount: number): string {
+  return formatCount(entryCount, 'entry', 'entries');
+}
+
+/** Normalizes what the user typed into a search field, stray whitespace included. */
+export function normalizeSearchInput(text: string): string {
+  return normalizeForSearch(collapseWhitespace(text));
+}
+
 export function matchesSearch(text: string, searchText: string): boolean {
-  return normalizeForSearch(text).includes(normalizeForSearch(collapseWhitespace(searchText)));
+  return normalizeForSearch(text).includes(normalizeSearchInput(searchText));
 }

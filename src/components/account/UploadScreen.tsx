@@ -7,7 +7,7 @@ import { RowContent } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { formatCount } from '@/domain/text';
+import { formatEntryCount } from '@/domain/text';
 import {
   businessUploadsQuery,
   syncSummaryQuery,
@@ -83,7 +83,7 @@ function BusinessUploadCard({ business }: { business: BusinessUpload }): ReactNo
     <Card accessible testID="business-upload">
       <RowContent
         title={name}
-        caption={`${formatCount(entryCount, 'entry', 'entries')} · ${isUploaded ? 'Done' : 'Not done yet'}`}
+        caption={`${formatEntryCount(entryCount)} · ${isUploaded ? 'Done' : 'Not done yet'}`}
         trailing={
           <Icon
             name={isUploaded ? 'check-circle' : 'cloud-upload-outline'}

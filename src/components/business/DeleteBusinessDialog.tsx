@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import type { Business } from '@/domain/records';
-import { formatCount } from '@/domain/text';
+import { formatEntryCount } from '@/domain/text';
 import { ALL_TIME, rangeTotalsQuery } from '@/lib/db/totals';
 import { useLiveQuery } from '@/lib/hooks/useLiveQuery';
 
@@ -20,7 +20,7 @@ export function DeleteBusinessDialog({
   return (
     <ConfirmDialog
       title={`Delete ${business.name}?`}
-      message={`Its ${formatCount(totals.entryCount, 'entry', 'entries')} and its products, materials and goals go with it. Export first if you need them for taxes.`}
+      message={`Its ${formatEntryCount(totals.entryCount)} and its products, materials and goals go with it. Export first if you need them for taxes.`}
       confirmLabel="Delete"
       {...handlers}
     />

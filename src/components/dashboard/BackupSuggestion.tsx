@@ -3,7 +3,7 @@ import { SignInControl } from '@/components/account/SignInControl';
 import { Card } from '@/components/ui/Card';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { RowContent } from '@/components/ui/ListRow';
-import { formatCount } from '@/domain/text';
+import { formatEntryCount } from '@/domain/text';
 import { recordCountsQuery } from '@/lib/db/syncQueries';
 import { useLiveQuery } from '@/lib/hooks/useLiveQuery';
 import { useAccount } from '@/lib/hooks/useSelection';
@@ -25,7 +25,7 @@ function BackupCard(): ReactNode {
       <RowContent
         icon="cloud-upload-outline"
         title="Back up your records"
-        caption={`Your ${formatCount(entryCount, 'entry', 'entries')} are only on this phone. An account keeps them if you lose it.`}
+        caption={`Your ${formatEntryCount(entryCount)} are only on this phone. An account keeps them if you lose it.`}
       />
       <SignInControl label="Create account" />
       <LinkButton

@@ -5,7 +5,7 @@ import { fieldSchemas, type Product } from '@/domain/records';
 import { parseName } from '@/domain/validation';
 import { saveProduct, type CostedProduct } from '@/lib/db/catalog';
 import { deleteRecord } from '@/lib/db/localEdits';
-import { hasVisibleError, isIncompleteText, useField, type Field } from '@/lib/hooks/useField';
+import { getVisibleError, hasVisibleError, useField, type Field } from '@/lib/hooks/useField';
 import { useDatabase } from '@/lib/hooks/useRuntime';
 import { useBusiness, useMoneyFormat } from '@/lib/hooks/useSelection';
 import { useSubmission } from '@/lib/hooks/useSubmission';
@@ -62,8 +62,12 @@ export function useProductForm(product: CostedProduct | null, initialName = ''):
   const lines = drafts.map(({ material, quantityText }): UsageLine => {
     const { value, error } = parseMaterialQuantity(quantityText, money.locale);
     const usage = value === undefined ? null : { material, quantityPerUnit: value };
-    const isErrorShown = isSubmitted || !isIncompleteText(quantityText);
-    return { material, quantityText, usage, error: isErrorShown ? error : undefined };
+    return {
+      material,
+      quantityText,
+      usage,
+      error: getVisibleError(quantityText, error, isSubmitted),
+    };
   });
   const usages = lines.flatMap((line) => line.usage ?? []);
   const hasInvalidLine = usages.length < lines.length;

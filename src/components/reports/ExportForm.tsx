@@ -10,7 +10,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { formatDateRange, type DateRange } from '@/domain/calendar';
 import { getExportRange, type ExportPreset } from '@/domain/exportRanges';
-import { formatCount } from '@/domain/text';
+import { formatEntryCount } from '@/domain/text';
 import type { Totals } from '@/domain/totals';
 import { entryDateRangeQuery, rangeTotalsQuery } from '@/lib/db/totals';
 import { useLiveQuery } from '@/lib/hooks/useLiveQuery';
@@ -83,7 +83,7 @@ function RangeSummary({ range, totals }: { range: DateRange; totals: Totals }): 
     <Card testID="export-summary">
       <RowContent
         title={name}
-        caption={`${formatDateRange(range)} · ${formatCount(totals.entryCount, 'entry', 'entries')}`}
+        caption={`${formatDateRange(range)} · ${formatEntryCount(totals.entryCount)}`}
       />
       {totals.entryCount === 0 ? (
         <WarningMessage text="There are no entries in this range. Pick another one." />

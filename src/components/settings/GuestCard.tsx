@@ -3,7 +3,7 @@ import { SignInControl } from '@/components/account/SignInControl';
 import { Card } from '@/components/ui/Card';
 import { RowContent } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { formatCount } from '@/domain/text';
+import { formatCount, formatEntryCount } from '@/domain/text';
 import { recordCountsQuery } from '@/lib/db/syncQueries';
 import { useLiveQuery } from '@/lib/hooks/useLiveQuery';
 import { layout } from '@/theme/layout';
@@ -11,7 +11,7 @@ import { layout } from '@/theme/layout';
 export function GuestCard(): ReactNode {
   const counts = useLiveQuery(recordCountsQuery);
   const caption = counts
-    ? `${formatCount(counts.businessCount, 'business', 'businesses')} and ${formatCount(counts.entryCount, 'entry', 'entries')}, only on this phone`
+    ? `${formatCount(counts.businessCount, 'business', 'businesses')} and ${formatEntryCount(counts.entryCount)}, only on this phone`
     : 'Your records are only on this phone';
   return (
     <Card testID="guest-card" style={layout.stack}>

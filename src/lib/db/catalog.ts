@@ -2,7 +2,7 @@
 import type { MaterialUsage, UsageChanges } from '@/domain/costing';
 import { deriveProductMaterialId } from '@/domain/derivedIds';
 import type { Product, ProductMaterial, RecordFields, StoredRecord } from '@/domain/records';
-import { collapseWhitespace, normalizeForSearch } from '@/domain/text';
+import { normalizeSearchInput } from '@/domain/text';
 import { selectSingleRow, type SqlConnection } from './connection';
 import type { Database } from './database';
 import { writeRecordDeletion, writeRecordFields } from './localEdits';
@@ -28,7 +28,7 @@ function defineCatalogQuery<Kind extends 'product' | 'material'>(
       `SELECT ${listRecordColumns(kind).join()} FROM ${kind}
        WHERE businessId = ? AND deletedAt IS NULL AND instr(searchText, ?)
        ORDER BY searchText, id LIMIT ? OFFSET ?`,
-      [businessId, normalizeForSearch(collapseWhitespace(searchText)), limit, offset],
+      [businessId, normalizeSearchInput(searchText), limit, offset],
     ),
   );
 }

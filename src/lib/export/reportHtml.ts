@@ -4,7 +4,7 @@ import { formatDate, formatDateRange } from '@/domain/calendar';
 import type { MoneyFormat } from '@/domain/money';
 import type { EntryType } from '@/domain/records';
 import { listTaxLines, TAX_DISCLAIMER, type TaxEstimate } from '@/domain/tax';
-import { formatCount } from '@/domain/text';
+import { formatEntryCount } from '@/domain/text';
 import { listTotalsFigures, type Totals } from '@/domain/totals';
 import { LIGHT_COLORS as colors } from '@/theme/tokens';
 import type { Report } from './report';
@@ -37,7 +37,7 @@ function renderTotals({ totals }: Report, money: MoneyFormat): string {
     ['Expenses', money.formatAmount(totals.expensesCents)],
     ['Net profit', money.formatAmount(totals.netCents)],
   ];
-  const headings = [formatCount(totals.entryCount, 'entry', 'entries'), 'Amount'];
+  const headings = [formatEntryCount(totals.entryCount), 'Amount'];
   return `<h2>Totals</h2>${renderTable(headings, rows)}`;
 }
 

@@ -10,11 +10,20 @@ export interface Field<Value> {
 }
 
 /** True for empty text, and for the start of a number such as "0.5". */
-export function isIncompleteText(text: string): boolean {
+function isIncompleteText(text: string): boolean {
   return /^0?([.,]0*)?$/.test(text);
 }
 
-/** Holds a text field's state and parses it. Incomplete text is an error only once `isSubmitted`. */
+/** Incomplete text is an error only once `isSubmitted`. */
+export function getVisibleError(
+  text: string,
+  error: string | undefined,
+  isSubmitted: boolean,
+): string | undefined {
+  return isSubmitted || !isIncompleteText(text) ? error : undefined;
+}
+
+/** Holds a text field's state and parses it. */
 export function useField<Value>(
   initialText: string,
   parseText: (text: string) => ParseResult<Value>,
@@ -23,13 +32,12 @@ export function useField<Value>(
   const [editedText, setEditedText] = useState<string | null>(null);
   const text = editedText ?? initialText;
   const { value, error } = parseText(text);
-  const isErrorShown = isSubmitted || !isIncompleteText(text);
   return {
     value,
     isDirty: text !== initialText,
     inputProps: {
       value: text,
-      error: isErrorShown ? error : undefined,
+      error: getVisibleError(text, error, isSubmitted),
       onChangeText: setEditedText,
     },
   };
